@@ -1,0 +1,11 @@
+import type { Unsubscribe } from './subscription';
+
+/** What the platform gives the diagnostics client. */
+export interface DiagnosticsHost {
+  /** The Cloud Function's address; null in a build that has none, which sends nothing. */
+  endpoint: string | null;
+  /** When the app began to start, by `Clock.now`. */
+  startedAt: number;
+  /** Errors that nothing caught. A fatal one waits briefly for the listener before the app closes. */
+  onUnhandled(listener: (error: unknown, source: 'uncaught' | 'rejection') => Promise<void>): Unsubscribe;
+}
