@@ -1,0 +1,29 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import type { Services } from '../utils/services';
+import { rootReducer } from './reducer';
+import { startSettings } from './settings/persistence';
+import type { AppDispatch, Extra, RootState, Runtime } from './types';
+
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+
+export function createStore(services: Services): AppStore {
+  const extra: Extra = services;
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Extra>({ extra });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: defaults =>
+      // The two development checks would walk a whole library on every action.
+      defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false }).prepend(
+        listeners.middleware,
+      ),
+  });
+
+  const runtime: Runtime = {
+    listen: listeners.startListening,
+    dispatch: store.dispatch,
+    getState: store.getState,
+    services: extra,
+  };
+  for (const start of [startSettings]) start(runtime);
+  return store;
+}
