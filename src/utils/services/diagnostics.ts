@@ -1,5 +1,8 @@
 import type { Unsubscribe } from './subscription';
 
+/** Resolves once the error is on record. */
+export type UnhandledListener = (error: unknown, source: 'uncaught' | 'rejection') => Promise<void>;
+
 /** What the platform gives the diagnostics client. */
 export interface DiagnosticsHost {
   /** The Cloud Function's address; null in a build that has none, which sends nothing. */
@@ -7,5 +10,5 @@ export interface DiagnosticsHost {
   /** When the app began to start, by `Clock.now`. */
   startedAt: number;
   /** Errors that nothing caught. A fatal one waits briefly for the listener before the app closes. */
-  onUnhandled(listener: (error: unknown, source: 'uncaught' | 'rejection') => Promise<void>): Unsubscribe;
+  onUnhandled(listener: UnhandledListener): Unsubscribe;
 }
