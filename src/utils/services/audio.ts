@@ -1,13 +1,21 @@
 /** Mono samples from −1 to 1. */
 export interface Sound {
-  samples: Float32Array;
+  samples: Float32Array<ArrayBuffer>;
+  sampleRate: number;
+}
+
+export interface DecodedSound {
+  channels: Float32Array[];
   sampleRate: number;
 }
 
 export interface Audio {
-  /** Replaces whatever is sounding, and mixes with other apps' music. A loop repeats the whole sound. */
+  /**
+   * Replaces whatever is sounding, and mixes with other apps' music. Resolves once the sound has started,
+   * `from` seconds in. A loop then repeats the whole sound.
+   */
   play(sound: Sound, options: { from: number; loop: boolean }): Promise<void>;
   stop(): void;
   /** Decodes a compressed sound file. Rejects if the platform cannot read it. */
-  decode(bytes: Uint8Array): Promise<Sound>;
+  decode(bytes: Uint8Array, sampleRate: number): Promise<DecodedSound>;
 }

@@ -1,0 +1,20 @@
+import { WaveFile } from 'wavefile';
+import { toPcm16 } from '../audio/sound';
+import { renderSound } from '../audio/synthesis';
+import { playLength } from '../pattern/measure';
+import type { ExportFormat } from './types';
+
+export const wavFormat: ExportFormat = {
+  id: 'wav',
+  label: 'WAV',
+  extension: 'wav',
+  mimeType: 'audio/wav',
+  usage: 'The sound that Listen plays, for a video, a prototype or anyone without a phone at hand.',
+  write({ events }) {
+    const { samples, sampleRate } = renderSound(events, playLength(events));
+    const file = new WaveFile();
+    file.fromScratch(1, sampleRate, '16', toPcm16(samples));
+    return file.toBuffer();
+  },
+  rendition: ({ events }) => ({ events, losses: [] }),
+};

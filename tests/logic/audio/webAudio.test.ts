@@ -1,0 +1,54 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { silentSound } from '../../../src/utils/audio/sound';
+import { webAudioService } from '../../../src/utils/audio/webAudio';
+
+function setUp() {
+  const sounding = new Set();
+  const context = {
+    isRunning: false,
+    currentTime: 0,
+    resume: async () => void (context.isRunning = true),
+    suspend: async () => void (context.isRunning = false),
+    createBuffer: (_channels, length) => ({ length, copyToChannel() {} }),
+    createGain: () => ({ connect() {}, gain: { setTargetAtTime() {} } }),
+    createBufferSource() {
+      const source = {
+        connect() {},
+        start: (_when, from) => sounding.add(Object.assign(source, { from })),
+        stop: () => sounding.delete(source),
+      };
+      return source;
+    },
+  };
+  return { audio: webAudioService({ createContext: () => context }), context, sounding };
+}
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+test('only the latest sound plays', async () => {
+  const { audio, sounding } = setUp();
+  await audio.play(silentSound(1), { from: 0, loop: true });
+  await Promise.all([0.1, 0.2].map(from => audio.play(silentSound(1), { from, loop: true })));
+  expect([...sounding]).toMatchObject([{ from: 0.2, loop: true }]);
+});
+
+test('a stop while the hardware wakes is not lost', async () => {
+  const { audio, sounding } = setUp();
+  const started = audio.play(silentSound(1), { from: 0, loop: true });
+  audio.stop();
+  await started;
+  expect(sounding.size).toBe(0);
+});
+
+test('the hardware rests after a sound, but never during a loop', async () => {
+  const { audio, context } = setUp();
+  const isRunningLater = () => (vi.advanceTimersByTime(60_000), context.isRunning);
+  await audio.play(silentSound(1), { from: 0, loop: false });
+  expect(isRunningLater()).toBe(false);
+  audio.stop();
+  await audio.play(silentSound(1), { from: 0, loop: true });
+  expect(isRunningLater()).toBe(true);
+  audio.stop();
+  expect(isRunningLater()).toBe(false);
+});
