@@ -1,0 +1,112 @@
+import { round3 } from '../../pattern/precision';
+import { buzzSharpness } from './buzz';
+import { duckedLevel } from './steps';
+import type { Track } from './track';
+import type { EnvelopeEffect } from './types';
+
+// Every phone with envelopes manages these ramps, so one plan serves the app and the exported code.
+const MIN_RAMP_MS = 20;
+const MAX_RAMP_MS = 1000;
+const MAX_POINTS = 128;
+
+const INTENSITY_TOLERANCE = 0.02;
+const SHARPNESS_TOLERANCE = 0.04;
+
+interface Point {
+  atMs: number;
+  intensity: number;
+  sharpness: number;
+}
+
+/** How far one straight ramp can follow the samples. A point has the value of the sample just before it. */
+function reach(samples: Float32Array, fromMs: number, from: number, limitMs: number, tolerance: number): number {
+  // The slopes that pass close enough to every sample so far.
+  let lowest = -Infinity;
+  let highest = Infinity;
+  for (let ms = fromMs, span = 1; ms < limitMs; ms++, span++) {
+    const sample = samples[ms];
+    const slope = (sample - from) / span;
+    if (slope < lowest || slope > highest) return ms;
+    // Near 0 the slack shrinks, so that a silence stays silent and a faint buzz is kept.
+    const slack = (sample < 2 * tolerance ? sample / 2 : tolerance) / span;
+    if (slope - slack > lowest) lowest = slope - slack;
+    if (slope + slack < highest) highest = slope + slack;
+  }
+  return limitMs;
+}
+
+/** Where the buzz changes faster than a ramp can, its extreme stands for it, so a blip is not skipped. */
+function furthestSample(levels: Float32Array, from: Point, toMs: number): number {
+  const distance = (ms: number): number => Math.abs(levels[ms] - from.intensity);
+  let furthest = toMs - 1;
+  for (let ms = from.atMs; ms < toMs; ms++) if (distance(ms) > distance(furthest)) furthest = ms;
+  return furthest;
+}
+
+/** Starts with the silence at 0. Stops following the buzz once it has more than `maxPoints` after that. */
+function tracePoints({ taps, bars, levels }: Track, maxPoints: number): Point[] {
+  const sharpness = buzzSharpness(bars, levels.length);
+  const points: Point[] = [{ atMs: 0, intensity: 0, sharpness: sharpness[0] }];
+  const last = (): Point => points[points.length - 1];
+
+  function addBuzzPoint(atMs: number, sampleMs: number = atMs - 1): void {
+    points.push({ atMs, intensity: levels[sampleMs], sharpness: sharpness[sampleMs] });
+  }
+
+  function followBuzzUntil(endMs: number): void {
+    while (endMs - last().atMs >= MIN_RAMP_MS && points.length <= maxPoints + 1) {
+      const from = last();
+      let toMs = Math.min(endMs, from.atMs + MAX_RAMP_MS);
+      toMs = reach(levels, from.atMs, from.intensity, toMs, INTENSITY_TOLERANCE);
+      toMs = reach(sharpness, from.atMs, sharpness[from.atMs], toMs, SHARPNESS_TOLERANCE);
+      const earliestMs = from.atMs + MIN_RAMP_MS;
+      if (toMs >= earliestMs) addBuzzPoint(toMs);
+      else addBuzzPoint(earliestMs, furthestSample(levels, from, earliestMs));
+    }
+  }
+
+  taps.forEach((tap, index) => {
+    const ducked = duckedLevel(levels, tap);
+    // The foot of the tap needs a whole ramp before it, and needs no other point there in a silence.
+    followBuzzUntil(tap.atMs - MIN_RAMP_MS);
+    const before = points[points.length - 2];
+    const isSilent = ducked === 0 && last().intensity === 0 && before?.intensity === 0;
+    if (isSilent && tap.atMs - before.atMs <= MAX_RAMP_MS) points.pop();
+    if (tap.atMs >= MIN_RAMP_MS) points.push({ ...tap, intensity: ducked });
+    points.push({ ...tap, atMs: tap.atMs + MIN_RAMP_MS });
+    const settledMs = last().atMs + Math.max(MIN_RAMP_MS, tap.lengthMs);
+    if (settledMs + MIN_RAMP_MS <= (taps[index + 1]?.atMs ?? Infinity)) addBuzzPoint(settledMs);
+  });
+
+  let endMs = levels.length;
+  while (endMs > last().atMs && levels[endMs - 1] === 0) endMs--;
+  followBuzzUntil(endMs);
+  if (last().atMs < endMs) followBuzzUntil(last().atMs + MIN_RAMP_MS);
+  if (last().intensity > 0) points.push({ ...last(), atMs: last().atMs + MIN_RAMP_MS, intensity: 0 });
+  return points;
+}
+
+/** A silent point takes the sharpness of the sound beside it, or that sound would slide in pitch. */
+function sharpnessAt(points: readonly Point[], index: number): number {
+  const near = [points[index], points[index + 1], points[index - 1]];
+  return (near.find(point => point?.intensity > 0) ?? points[index]).sharpness;
+}
+
+/** Null if the track needs more points than the phone takes, or has taps too close to rise and fall. */
+export function planEnvelope(track: Track, phoneMaxPoints: number = MAX_POINTS): EnvelopeEffect | null {
+  const { taps } = track;
+  const maxPoints = Math.min(phoneMaxPoints, MAX_POINTS);
+  const isCrowded = taps.some((tap, i) => i > 0 && tap.atMs - taps[i - 1].atMs < 2 * MIN_RAMP_MS);
+  if (isCrowded || maxPoints < 2 * Math.max(1, taps.length)) return null;
+
+  const traced = tracePoints(track, maxPoints);
+  const points = traced.slice(1);
+  const intensities = points.map(point => round3(point.intensity));
+  if (points.length > maxPoints || !intensities.some(intensity => intensity > 0)) return null;
+  return {
+    tier: 'envelope',
+    timings: points.map((point, i) => point.atMs - traced[i].atMs),
+    intensities,
+    sharpnesses: points.map((_, i) => round3(sharpnessAt(points, i))),
+  };
+}
