@@ -1,0 +1,7 @@
+import { jsonFormat } from './json/write';
+import { textFormat } from './text';
+import type { ExportFormat } from './types';
+import { wavFormat } from './wav';
+
+/** In the order of the Export screen's picker. */
+export const EXPORT_FORMATS: ExportFormat[] = [jsonFormat, textFormat, wavFormat];
