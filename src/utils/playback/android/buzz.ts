@@ -78,7 +78,7 @@ export function buzzSharpness(bars: readonly HapticEvent[], lengthMs: number): F
   const sharpness = mix(bars, weightedSharpnessOf, lengthMs, Infinity);
   for (let ms = lengthMs - 1, mean = 0; ms >= 0; ms--) {
     if (weights[ms] > 0) mean = sharpness[ms] / weights[ms];
-    sharpness[ms] = mean < 1 ? mean : 1;
+    sharpness[ms] = mean < 0 ? 0 : mean < 1 ? mean : 1;
   }
   return sharpness;
 }
