@@ -1,0 +1,40 @@
+import { editorClosed, editorOpened } from '../editor/slice';
+import { problemShown } from '../messages/slice';
+import type { AppThunk } from '../types';
+import { saveFailed } from './slice';
+import { saveWorkingCopy, workingCopy } from './workingCopy';
+
+export function openPattern(id: string): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { records }) =>
+    records.withLibrary(async library => {
+      dispatch(editorOpened(await dispatch(workingCopy(library, id))));
+    });
+}
+
+/** Saves every unsaved edit. One that fails is shown, kept and tried again, so this does not reject. */
+export function saveNow(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { records }) => {
+    if (Object.keys(getState().saving.unsaved).length === 0) return;
+    await records.withLibrary(async library => {
+      for (const pattern of Object.values(getState().saving.unsaved)) {
+        try {
+          await dispatch(saveWorkingCopy(library, pattern));
+        } catch {
+          if (!getState().saving.failed[pattern.id]) {
+            const advice = 'Keep Thrum open while it tries again, and check that the phone has free space.';
+            dispatch(problemShown(`Couldn't save “${pattern.name}”. ${advice}`));
+          }
+          dispatch(saveFailed(pattern.id));
+        }
+      }
+    });
+  };
+}
+
+/** Closes the Editor at once, and resolves when its edits have been saved or have failed to. */
+export function closePattern(): AppThunk<Promise<void>> {
+  return dispatch => {
+    dispatch(editorClosed());
+    return dispatch(saveNow());
+  };
+}
