@@ -31,7 +31,7 @@ function stackPositions({ name, message, stack }: Error): Position[] {
   // V8 keeps the name that the error had when it was made, before a subclass set its own.
   const firstWord = /^\w*/.exec(stack)?.[0];
   const heading = [name, firstWord]
-    .map(title => (message ? `${title}: ${message}\n` : `${title}\n`))
+    .map(title => `${[title, message].filter(Boolean).join(': ')}\n`)
     .find(text => stack.startsWith(text));
   if (heading) return positions(stack.slice(heading.length), FRAME);
 
