@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { stage, type Job } from '../job';
 import { Refusal } from '../refusal';
+import { readAhap } from './ahap/read';
 import { patternNameOf } from './fileName';
+import { readHaptic } from './haptic/read';
 import { readThrumJson } from './json/read';
 import { looseObject } from './reading/fields';
 import { parseJson } from './reading/parseJson';
@@ -13,10 +15,14 @@ const MAX_MEGABYTES = 25;
 const markersSchema = looseObject({
   format: z.unknown().optional(),
   events: z.unknown().optional(),
+  Pattern: z.unknown().optional(),
+  signals: z.unknown().optional(),
 });
 
 function readerFor(root: unknown): (root: unknown, name: string) => Job<Imported> {
   const markers = markersSchema.safeParse(root).data ?? {};
+  if ('Pattern' in markers) return readAhap;
+  if ('signals' in markers) return readHaptic;
   if ('format' in markers || 'events' in markers) return readThrumJson;
   throw new Refusal("This file is JSON, but it isn't a Thrum pattern, an AHAP file or a .haptic clip.");
 }

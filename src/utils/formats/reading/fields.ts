@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '../../job';
+import { stage, type Job } from '../../job';
 import { Refusal } from '../../refusal';
 import { parseTypedNumber } from '../../words';
 import type { Change, Report } from './report';
@@ -14,22 +14,28 @@ function unquote(value: unknown): unknown {
 /** A finite number, in quotes or not. */
 export const looseNumber = z.preprocess(unquote, z.number());
 
+/** A time in a file of any length. One of more than eleven days is a mistake, and would defeat rounding. */
+export const looseSeconds = z.preprocess(unquote, z.number().min(-1e6).max(1e6));
+
 export const looseBoolean = z.union([z.boolean(), looseNumber.transform(Boolean), z.stringbool()]);
 
 /** A word from a format's vocabulary, in lower case. */
 export const keyword = z.string().trim().toLowerCase();
 
-/** An object whose keys may come in any letter case. A null counts as a missing value. */
+/** An object whose keys may come in any letter case, or under another name. A null counts as missing. */
 export function looseObject<Shape extends z.ZodRawShape>(
   shape: Shape,
+  otherNames: Record<string, keyof Shape & string> = {},
 ): z.ZodType<z.output<z.ZodObject<Shape>>> {
-  const spellings = new Map(Object.keys(shape).map(key => [key.toLowerCase(), key]));
+  const names = [...Object.keys(shape).map(key => [key, key]), ...Object.entries(otherNames)];
+  const keys = new Map(names.map(([name, key]) => [name.toLowerCase(), key]));
   return z.preprocess(input => {
     if (typeof input !== 'object' || input === null || Array.isArray(input)) return input;
     const known: Record<string, unknown> = {};
     for (const [written, value] of Object.entries(input)) {
-      const key = spellings.get(written.trim().toLowerCase());
-      if (key && value !== null) known[key] = value;
+      const key = keys.get(written.trim().toLowerCase());
+      // Where a file has both, the proper spelling wins.
+      if (key && value !== null && (written === key || !(key in known))) known[key] = value;
     }
     return known;
   }, z.object(shape));
@@ -63,4 +69,17 @@ export function refuseNewerVersion(version: unknown = 1): void {
   if (number === undefined || number > 1) {
     throw new Refusal(`Unsupported file version${number ? ` ${number}` : ''}. Thrum opens version 1.`);
   }
+}
+
+/** Runs a job for each item, as one job. */
+export function* mapJob<Item, Result>(
+  items: readonly Item[],
+  jobFor: (item: Item) => Job<Result>,
+): Job<Result[]> {
+  const results: Result[] = [];
+  for (let i = 0; i < items.length; i++) {
+    yield i / items.length;
+    results.push(yield* stage(jobFor(items[i]), i / items.length, (i + 1) / items.length));
+  }
+  return results;
 }

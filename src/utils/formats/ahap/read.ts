@@ -1,0 +1,91 @@
+import { stage, type Job } from '../../job';
+import { MIN_DURATION } from '../../pattern/limits';
+import { eventEnd } from '../../pattern/measure';
+import { round3 } from '../../pattern/precision';
+import { Refusal } from '../../refusal';
+import { mapJob, readEach } from '../reading/fields';
+import { splitIntoParts, type FileEvent } from '../reading/parts';
+import { Report } from '../reading/report';
+import type { Imported } from '../types';
+import { bake, builtInEnvelope } from './bake';
+import { pointsBetween } from './control';
+import { readControls, type Controls } from './readControls';
+import {
+  entrySchema,
+  eventParameterSchema,
+  eventSchema,
+  fileSchema,
+  type EventParameters,
+  type WrittenEvent,
+} from './schema';
+
+/** Each event gets its own copy of the curves over it, so a small file can ask for billions of points. */
+const MAX_BAKED_POINTS = 1_000_000;
+
+function* readEvent(written: WrittenEvent, report: Report): Job<FileEvent> {
+  const given = yield* readEach(written.EventParameters, eventParameterSchema, report, 'skippedParameter');
+  const parameters: EventParameters = {};
+  for (const { ParameterID, ParameterValue } of given) parameters[ParameterID] = ParameterValue;
+
+  const start = report.clamp(written.Time, 0, Infinity);
+  const time = round3(start);
+  const intensity = report.clamp(parameters.intensity ?? 1);
+  const sharpness = report.clamp(parameters.sharpness ?? 0.5);
+  if (written.EventType === 'transient')
+    return { type: 'transient', time, duration: 0, intensity, sharpness };
+
+  // Rounding the end, not the duration, keeps events that touch from overlapping.
+  const length = round3(round3(start + written.EventDuration) - time);
+  if (length < MIN_DURATION) report.add('widened');
+  const held = Math.max(MIN_DURATION, length);
+  const intensityCurve = builtInEnvelope(parameters, held, report);
+  return {
+    type: 'continuous',
+    time,
+    duration: intensityCurve?.at(-1)?.time ?? held,
+    intensity,
+    sharpness,
+    intensityCurve,
+  };
+}
+
+function* readEvents(entries: unknown[], report: Report): Job<FileEvent[]> {
+  const written = yield* stage(readEach(entries, eventSchema, report, 'skippedEvent'), 0, 0.4);
+  const haptic = written.filter(event => !event.EventType.startsWith('audio'));
+  report.add('audio', written.length - haptic.length);
+  return yield* stage(
+    mapJob(haptic, event => readEvent(event, report)),
+    0.4,
+    1,
+  );
+}
+
+function* bakeEach(events: FileEvent[], controls: Controls, report: Report): Job<FileEvent[]> {
+  const baked: FileEvent[] = [];
+  let points = 0;
+  for (const event of events) {
+    const end = eventEnd(event);
+    points +=
+      pointsBetween(controls.intensity, event.time, end) + pointsBetween(controls.sharpness, event.time, end);
+    if (points > MAX_BAKED_POINTS) {
+      throw new Refusal('This file is too dense to open: its events would need over a million curve points.');
+    }
+    baked.push(bake(event, controls, report));
+    yield baked.length / events.length;
+  }
+  return baked;
+}
+
+export function* readAhap(file: unknown, name: string): Job<Imported> {
+  const pattern = fileSchema.safeParse(file).data?.Pattern;
+  if (!pattern) throw new Refusal('The "Pattern" of this AHAP file isn\'t a list.');
+
+  const report = new Report();
+  const entries = yield* stage(readEach(pattern, entrySchema, report, 'skippedEntry'), 0, 0.1);
+  const all = (kind: keyof (typeof entries)[number]): unknown[] =>
+    entries.flatMap(entry => entry[kind] ?? []);
+  const written = yield* stage(readEvents(all('Event'), report), 0.1, 0.4);
+  const controls = yield* stage(readControls(all('ParameterCurve'), all('Parameter'), report), 0.4, 0.7);
+  const events = yield* stage(bakeEach(written, controls, report), 0.7, 0.85);
+  return yield* stage(splitIntoParts(name, { events }, report), 0.85, 1);
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { keyword, list, looseBoolean, looseNumber, looseObject, looseSeconds } from '../reading/fields';
+
+/** "HapticAttackTime", "attackTime" and "attack_time" are all "attacktime". */
+const term = keyword.overwrite(word => word.replace(/^haptic|[\s_-]/g, ''));
+
+const anything = z.unknown().optional();
+
+export const fileSchema = looseObject({ Pattern: list });
+
+export const entrySchema = looseObject(
+  { Event: anything, Parameter: anything, ParameterCurve: anything },
+  { DynamicParameter: 'Parameter' },
+).refine(entry => Object.keys(entry).length > 0);
+
+export const eventSchema = looseObject(
+  {
+    EventType: term.pipe(z.enum(['transient', 'continuous', 'audiocontinuous', 'audiocustom'])),
+    Time: looseSeconds.default(0),
+    EventDuration: looseSeconds.default(0),
+    EventParameters: list.default([]),
+  },
+  { Type: 'EventType', RelativeTime: 'Time', Duration: 'EventDuration', Parameters: 'EventParameters' },
+);
+
+export const eventParameterSchema = looseObject(
+  {
+    ParameterID: term.pipe(
+      z.enum(['intensity', 'sharpness', 'attacktime', 'decaytime', 'releasetime', 'sustained']),
+    ),
+    ParameterValue: z.union([looseNumber, looseBoolean.transform(Number)]),
+  },
+  { Value: 'ParameterValue' },
+);
+
+export const dynamicParameterSchema = looseObject(
+  { ParameterID: term, Time: looseSeconds.default(0), ParameterValue: looseNumber },
+  { RelativeTime: 'Time', Value: 'ParameterValue' },
+);
+
+export const curveSchema = looseObject(
+  { ParameterID: term, Time: looseSeconds.default(0), ParameterCurveControlPoints: list },
+  { RelativeTime: 'Time', ControlPoints: 'ParameterCurveControlPoints' },
+);
+
+export const pointSchema = looseObject(
+  { time: looseSeconds, value: looseNumber },
+  { RelativeTime: 'time', ParameterValue: 'value' },
+);
+
+export type WrittenEvent = z.output<typeof eventSchema>;
+export type EventParameters = Partial<Record<z.output<typeof eventParameterSchema>['ParameterID'], number>>;

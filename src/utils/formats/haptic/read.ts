@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { stage, type Job } from '../../job';
+import { valueAt } from '../../pattern/curve';
+import { round3 } from '../../pattern/precision';
+import type { CurvePoint } from '../../pattern/types';
+import { Refusal } from '../../refusal';
+import { buzzEvent } from '../buzz';
+import { inTimeOrder, mapValues, refineCurve, sliceUpTo } from '../curves';
+import {
+  list,
+  looseNumber,
+  looseObject,
+  looseSeconds,
+  readEach,
+  refuseNewerVersion,
+} from '../reading/fields';
+import { splitIntoParts, type FileEvent } from '../reading/parts';
+import { Report } from '../reading/report';
+import type { Imported } from '../types';
+
+/** A silence this long ends an event. A shorter one is a dip in its curve. */
+const PAUSE_SECONDS = 0.1;
+/** What Lofelt's and Meta's converters play when a clip gives no frequency. */
+const NO_FREQUENCY = [{ time: 0, value: 0 }];
+
+const headerSchema = looseObject({
+  version: z
+    .union([looseObject({ major: z.unknown().optional() }).transform(version => version.major), z.unknown()])
+    .optional(),
+});
+
+const clipSchema = looseObject({
+  signals: looseObject({
+    continuous: looseObject({ envelopes: looseObject({ amplitude: list, frequency: list.default([]) }) }),
+  }),
+});
+
+const emphasisSchema = looseObject({ amplitude: looseNumber, frequency: looseNumber.default(0.5) });
+const frequencySchema = looseObject({ time: looseSeconds, frequency: looseNumber });
+const amplitudeSchema = looseObject({
+  time: looseSeconds,
+  amplitude: looseNumber,
+  // Null where it can't be read, which leaves its point usable.
+  emphasis: emphasisSchema.nullish().catch(null),
+});
+
+function readTaps(points: z.output<typeof amplitudeSchema>[], report: Report): FileEvent[] {
+  return points.flatMap(({ time, emphasis }) => {
+    if (emphasis === null) report.add('skippedEvent');
+    if (!emphasis) return [];
+    const intensity = Math.sqrt(report.clamp(emphasis.amplitude));
+    return { type: 'transient', time, duration: 0, intensity, sharpness: report.clamp(emphasis.frequency) };
+  });
+}
+
+/** The stretches in which the envelope sounds. */
+function soundingSpans(amplitude: CurvePoint[]): { from: number; to: number }[] {
+  const spans: { from: number; to: number }[] = [];
+  for (let i = 1; i < amplitude.length; i++) {
+    const before = amplitude[i - 1];
+    const point = amplitude[i];
+    if (before.time === point.time || before.value + point.value === 0) continue;
+    const last = spans.at(-1);
+    if (last && round3(before.time - last.to) < PAUSE_SECONDS) last.to = point.time;
+    else spans.push({ from: before.time, to: point.time });
+  }
+  return spans;
+}
+
+/** Intensity is the root of amplitude, and sharpness of frequency. Under a root, straight lines bend. */
+function root(points: CurvePoint[]): CurvePoint[] {
+  return refineCurve(mapValues(points, Math.sqrt), time => Math.sqrt(valueAt(points, time)));
+}
+
+function* readPoints<Point extends { time: number }>(
+  entries: unknown[],
+  schema: z.ZodType<Point>,
+  report: Report,
+): Job<Point[]> {
+  const points = yield* readEach(entries, schema, report, 'skippedPoint');
+  for (const point of points) point.time = report.clamp(point.time, 0, Infinity);
+  return inTimeOrder(points);
+}
+
+export function* readHaptic(file: unknown, name: string): Job<Imported> {
+  refuseNewerVersion(headerSchema.parse(file).version);
+  const envelopes = clipSchema.safeParse(file).data?.signals.continuous.envelopes;
+  if (!envelopes)
+    throw new Refusal('This .haptic clip has no lists of points under signals.continuous.envelopes.');
+
+  const report = new Report();
+  const amplitudePoints = yield* stage(readPoints(envelopes.amplitude, amplitudeSchema, report), 0, 0.3);
+  const frequencyPoints = yield* stage(readPoints(envelopes.frequency, frequencySchema, report), 0.3, 0.5);
+  const amplitude = amplitudePoints.map(point => ({
+    time: point.time,
+    value: report.clamp(point.amplitude),
+  }));
+  const frequency = frequencyPoints.map(point => ({
+    time: point.time,
+    value: report.clamp(point.frequency),
+  }));
+
+  const spans = soundingSpans(amplitude);
+  const buzzes: FileEvent[] = [];
+  for (const { from, to } of spans) {
+    yield 0.5 + (0.2 * buzzes.length) / spans.length;
+    buzzes.push(
+      buzzEvent({
+        time: from,
+        duration: round3(to - from),
+        intensity: root(sliceUpTo(amplitude, from, to)),
+        sharpness: root(sliceUpTo(frequency.length > 0 ? frequency : NO_FREQUENCY, from, to)),
+      }),
+    );
+  }
+  const events = buzzes.concat(readTaps(amplitudePoints, report));
+  return yield* stage(splitIntoParts(name, { events }, report), 0.7, 1);
+}
