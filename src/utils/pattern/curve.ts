@@ -27,6 +27,7 @@ export function valueAt(points: readonly CurvePoint[], time: number): number {
 
 /** The part of a curve between two times, counted from the first, with a point at each end. */
 export function sliceCurve(points: readonly CurvePoint[], from: number, to: number): CurvePoint[] {
+  'worklet';
   const part = [{ time: 0, value: valueAt(points, from) }];
   for (let i = indexAfter(points, from); i < points.length && points[i].time < to; i++) {
     part.push({ time: round3(points[i].time - from), value: points[i].value });
@@ -36,6 +37,7 @@ export function sliceCurve(points: readonly CurvePoint[], from: number, to: numb
 }
 
 export function stretchCurve(points: readonly CurvePoint[], factor: number): CurvePoint[] {
+  'worklet';
   return points.map(({ time, value }) => ({ time: time * factor, value }));
 }
 

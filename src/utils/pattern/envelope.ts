@@ -16,15 +16,18 @@ export function isDefaultEnvelope(envelope: Envelope): boolean {
 }
 
 function stagesMs({ attack, decay, release }: Envelope): number {
+  'worklet';
   return toMs(attack) + toMs(decay) + toMs(release);
 }
 
 export function envelopeFits(envelope: Envelope, duration: number): boolean {
+  'worklet';
   return !envelope.enabled || stagesMs(envelope) <= toMs(duration);
 }
 
 /** Scales an enabled envelope's stages down together, in integers, until they fit. */
 export function fitEnvelope(envelope: Envelope, duration: number): Envelope {
+  'worklet';
   if (envelopeFits(envelope, duration)) return envelope;
   const scale = (stage: number): number =>
     Math.floor((toMs(stage) * toMs(duration)) / stagesMs(envelope)) / 1000;
@@ -38,6 +41,7 @@ export function fitEnvelope(envelope: Envelope, duration: number): Envelope {
 
 /** A fitted envelope as multipliers: 0, 1, sustain, sustain, 0, at strictly increasing times. */
 export function envelopePoints(envelope: Envelope, duration: number): CurvePoint[] {
+  'worklet';
   const end = toMs(duration);
   const peak = toMs(envelope.attack);
   const fade = end - toMs(envelope.release);

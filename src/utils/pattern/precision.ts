@@ -14,3 +14,9 @@ export function round3(value: number): number {
   // Adding 0 turns −0, which JSON cannot carry, into 0.
   return Math.round(value * 1000) / 1000 + 0;
 }
+
+/** The nearest time on a grid; a grid of 0 is off. */
+export function snapTo(time: number, grid: number): number {
+  'worklet';
+  return round3(grid > 0 ? Math.round(time / grid) * grid : time);
+}

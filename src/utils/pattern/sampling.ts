@@ -19,6 +19,7 @@ export interface Samples {
 }
 
 function firstSampleFrom(time: number, grid: SampleGrid): number {
+  'worklet';
   return clamp(Math.ceil((time - grid.start) / grid.step - 1e-6), 0, grid.count);
 }
 
@@ -31,6 +32,7 @@ function trace(
   from: number,
   to: number,
 ): void {
+  'worklet';
   const offset = grid.start - origin;
   for (let i = from; i < to;) {
     const next = clamp(indexAfter(points, offset + i * grid.step + 1e-9), 1, points.length - 1);
@@ -46,6 +48,7 @@ function trace(
 
 /** Uncapped sums, with sharpness still multiplied by intensity. Each event visits only its own samples. */
 function sumContinuous(events: readonly HapticEvent[], grid: SampleGrid): Samples {
+  'worklet';
   const intensity = new Float32Array(grid.count);
   const sharpness = new Float32Array(grid.count);
   const gain = new Float32Array(grid.count);
@@ -72,6 +75,7 @@ function sumContinuous(events: readonly HapticEvent[], grid: SampleGrid): Sample
 }
 
 function settle(sums: Samples): Samples {
+  'worklet';
   const { intensity, sharpness } = sums;
   for (let i = 0; i < intensity.length; i++) {
     const level = intensity[i];
@@ -88,11 +92,21 @@ export function sampleContinuous(events: readonly HapticEvent[], grid: SampleGri
   return settle(sumContinuous(events, grid));
 }
 
+function briefLevel(event: HapticEvent, time: number): number {
+  'worklet';
+  const progress = (time - event.time) / (event.duration || TRANSIENT_SECONDS);
+  if (progress > 0.999) return 0;
+  if (event.type === 'transient') return event.intensity * (1 - 0.8 * progress);
+  const points = intensityPoints(event);
+  return event.intensity * (points ? valueAt(points, event.duration / 2) : 1);
+}
+
 /**
  * The waveform as it is drawn: sample `i` is the column from its time to the next. A transient is a
  * falling 30 ms spike, and an event narrower than a column still shows in it.
  */
 export function sampleWaveform(events: readonly HapticEvent[], grid: SampleGrid): Samples {
+  'worklet';
   const centres = { ...grid, start: grid.start + grid.step / 2 };
   const sums = sumContinuous(
     events.filter(event => event.duration >= grid.step),
@@ -129,12 +143,4 @@ export function sampleWaveform(events: readonly HapticEvent[], grid: SampleGrid)
     sums.sharpness[i] += peakSharpness[i];
   }
   return settle(sums);
-}
-
-function briefLevel(event: HapticEvent, time: number): number {
-  const progress = (time - event.time) / (event.duration || TRANSIENT_SECONDS);
-  if (progress > 0.999) return 0;
-  if (event.type === 'transient') return event.intensity * (1 - 0.8 * progress);
-  const points = intensityPoints(event);
-  return event.intensity * (points ? valueAt(points, event.duration / 2) : 1);
 }

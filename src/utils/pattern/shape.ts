@@ -6,6 +6,7 @@ import type { CurvePoint, HapticEvent } from './types';
 // and every exporter read these, so that they cannot disagree about an event's shape.
 
 function spanning(curve: CurvePoint[] | undefined, event: HapticEvent): CurvePoint[] | null {
+  'worklet';
   if (!curve || event.type === 'transient') return null;
   const spans = curve[0].time === 0 && curve[curve.length - 1].time === event.duration;
   return spans ? curve : sliceCurve(curve, 0, event.duration);
@@ -13,6 +14,7 @@ function spanning(curve: CurvePoint[] | undefined, event: HapticEvent): CurvePoi
 
 /** What multiplies the event's intensity, from 0 to its duration. Null if it is flat. */
 export function intensityPoints(event: HapticEvent): CurvePoint[] | null {
+  'worklet';
   return event.type === 'continuous' && event.envelope.enabled
     ? envelopePoints(event.envelope, event.duration)
     : spanning(event.intensityCurve, event);
@@ -20,5 +22,6 @@ export function intensityPoints(event: HapticEvent): CurvePoint[] | null {
 
 /** What adds to the event's sharpness, from 0 to its duration. Null if it is flat. */
 export function sharpnessPoints(event: HapticEvent): CurvePoint[] | null {
+  'worklet';
   return spanning(event.sharpnessCurve, event);
 }

@@ -4,8 +4,11 @@ import { sampleWaveform, type Samples } from './sampling';
 import type { HapticEvent } from './types';
 
 const COLUMNS = 78;
-/** A lone tap would otherwise be stretched across the whole row. */
-const MIN_SECONDS = 0.4;
+
+/** The time that an outline spans. A lone tap would otherwise be stretched across the whole row. */
+export function outlineSeconds(length: number): number {
+  return Math.max(0.4, length);
+}
 
 /** The whole pattern in `count` columns. */
 export function sampleOutline(
@@ -13,7 +16,7 @@ export function sampleOutline(
   count: number,
   seconds: number = playLength(events),
 ): Samples {
-  return sampleWaveform(events, { start: 0, step: Math.max(MIN_SECONDS, seconds) / count, count });
+  return sampleWaveform(events, { start: 0, step: outlineSeconds(seconds) / count, count });
 }
 
 /** A pattern's outline, small enough for its summary: a byte a column, five bits of it intensity. */
