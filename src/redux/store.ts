@@ -1,14 +1,25 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../utils/services';
+import { createRecords } from '../utils/storage/records';
+import { crashed } from './diagnostics/actions';
+import { startDiagnostics } from './diagnostics/reporting';
+import { startLibrary } from './library/loading';
 import { rootReducer } from './reducer';
+import { startSaving } from './saving/autosave';
 import { startSettings } from './settings/persistence';
 import type { AppDispatch, Extra, RootState, Runtime } from './types';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 export function createStore(services: Services): AppStore {
-  const extra: Extra = services;
-  const listeners = createListenerMiddleware<RootState, AppDispatch, Extra>({ extra });
+  const extra: Extra = { ...services, records: createRecords(services) };
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Extra>({
+    extra,
+    onError(error) {
+      console.error(error);
+      store.dispatch(crashed(error, 'listener'));
+    },
+  });
   const store = configureStore({
     reducer: rootReducer,
     middleware: defaults =>
@@ -24,6 +35,6 @@ export function createStore(services: Services): AppStore {
     getState: store.getState,
     services: extra,
   };
-  for (const start of [startSettings]) start(runtime);
+  for (const start of [startSettings, startLibrary, startSaving, startDiagnostics]) start(runtime);
   return store;
 }

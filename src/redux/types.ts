@@ -1,11 +1,12 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../utils/services';
+import type { Records } from '../utils/storage/records';
 import type { rootReducer } from './reducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
 /** The extra argument of every thunk and listener. */
-export type Extra = Services;
+export type Extra = Services & { records: Records };
 
 export type AppDispatch = ThunkDispatch<RootState, Extra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Extra, UnknownAction>;
