@@ -1,5 +1,5 @@
 import { valueAt } from '../../pattern/curve';
-import { clamp, toMs } from '../../pattern/precision';
+import { clamp, round3, toMs } from '../../pattern/precision';
 import { intensityPoints, sharpnessPoints } from '../../pattern/shape';
 import type { CurvePoint, HapticEvent } from '../../pattern/types';
 
@@ -59,7 +59,7 @@ const weightedSharpnessOf: CurveOf = bar => {
   for (let i = 1; i < shift.length; i++) {
     const span = shift[i].time - shift[i - 1].time;
     const pieces = Math.ceil(Math.abs(shift[i].value - shift[i - 1].value) / SHARPNESS_STEP) || 1;
-    for (let piece = 0; piece < pieces; piece++) times.push(shift[i].time - (span * piece) / pieces);
+    for (let piece = 0; piece < pieces; piece++) times.push(round3(shift[i].time - (span * piece) / pieces));
   }
   return Array.from(Float64Array.from(times).sort(), time => ({
     time,
@@ -73,8 +73,9 @@ export function buzzLevels(bars: readonly HapticEvent[], lengthMs: number): Floa
 }
 
 /** The mean sharpness, weighted by intensity. A silence has the sharpness of what follows it. */
-export function buzzSharpness(bars: readonly HapticEvent[], lengthMs: number): Float32Array {
-  const weights = mix(bars, gainOf, lengthMs, Infinity);
+export function buzzSharpness(bars: readonly HapticEvent[], levels: Float32Array): Float32Array {
+  const lengthMs = levels.length;
+  const weights = levels.includes(1) ? mix(bars, gainOf, lengthMs, Infinity) : levels;
   const sharpness = mix(bars, weightedSharpnessOf, lengthMs, Infinity);
   for (let ms = lengthMs - 1, mean = 0; ms >= 0; ms--) {
     if (weights[ms] > 0) mean = sharpness[ms] / weights[ms];

@@ -1,4 +1,4 @@
-import { round3 } from '../../pattern/precision';
+import { clamp, round3 } from '../../pattern/precision';
 import { buzzSharpness } from './buzz';
 import { duckedLevel } from './steps';
 import type { Track } from './track';
@@ -18,15 +18,23 @@ interface Point {
   sharpness: number;
 }
 
-/** How far one straight ramp can follow the samples. A point has the value of the sample just before it. */
+/** A ramp strays out of tolerance only some way past a corner, so it goes back to end on the corner. */
+function backToCorner(samples: Float32Array, earliestMs: number, strayMs: number): number {
+  for (let ms = strayMs; ms >= earliestMs; ms--) {
+    if (Math.abs(samples[ms + 1] - 2 * samples[ms] + samples[ms - 1]) > 1e-6) return ms;
+  }
+  return strayMs;
+}
+
+/** How far one straight ramp can follow the samples. */
 function reach(samples: Float32Array, fromMs: number, from: number, limitMs: number, tolerance: number): number {
   // The slopes that pass close enough to every sample so far.
   let lowest = -Infinity;
   let highest = Infinity;
-  for (let ms = fromMs, span = 1; ms < limitMs; ms++, span++) {
+  for (let ms = fromMs, span = 0.5; ms < limitMs; ms++, span++) {
     const sample = samples[ms];
     const slope = (sample - from) / span;
-    if (slope < lowest || slope > highest) return ms;
+    if (slope < lowest || slope > highest) return backToCorner(samples, fromMs + MIN_RAMP_MS, ms);
     // Near 0 the slack shrinks, so that a silence stays silent and a faint buzz is kept.
     const slack = (sample < 2 * tolerance ? sample / 2 : tolerance) / span;
     if (slope - slack > lowest) lowest = slope - slack;
@@ -45,12 +53,20 @@ function furthestSample(levels: Float32Array, from: Point, toMs: number): number
 
 /** Starts with the silence at 0. Stops following the buzz once it has more than `maxPoints` after that. */
 function tracePoints({ taps, bars, levels }: Track, maxPoints: number): Point[] {
-  const sharpness = buzzSharpness(bars, levels.length);
+  const sharpness = buzzSharpness(bars, levels);
   const points: Point[] = [{ atMs: 0, intensity: 0, sharpness: sharpness[0] }];
   const last = (): Point => points[points.length - 1];
 
-  function addBuzzPoint(atMs: number, sampleMs: number = atMs - 1): void {
+  function addBuzzPoint(atMs: number, sampleMs: number): void {
     points.push({ atMs, intensity: levels[sampleMs], sharpness: sharpness[sampleMs] });
+  }
+
+  /** The last sample is half a millisecond short of the ramp's end, where a fade reaches 0. */
+  function addRampTo(atMs: number): void {
+    const sample = levels[atMs - 1];
+    const slope = (sample - last().intensity) / (atMs - last().atMs - 0.5);
+    const intensity = sample > 0 ? round3(clamp(sample + slope / 2, 0, 1)) : 0;
+    points.push({ atMs, intensity, sharpness: sharpness[atMs - 1] });
   }
 
   function followBuzzUntil(endMs: number): void {
@@ -60,7 +76,7 @@ function tracePoints({ taps, bars, levels }: Track, maxPoints: number): Point[] 
       toMs = reach(levels, from.atMs, from.intensity, toMs, INTENSITY_TOLERANCE);
       toMs = reach(sharpness, from.atMs, sharpness[from.atMs], toMs, SHARPNESS_TOLERANCE);
       const earliestMs = from.atMs + MIN_RAMP_MS;
-      if (toMs >= earliestMs) addBuzzPoint(toMs);
+      if (toMs >= earliestMs) addRampTo(toMs);
       else addBuzzPoint(earliestMs, furthestSample(levels, from, earliestMs));
     }
   }
@@ -75,7 +91,7 @@ function tracePoints({ taps, bars, levels }: Track, maxPoints: number): Point[] 
     if (tap.atMs >= MIN_RAMP_MS) points.push({ ...tap, intensity: ducked });
     points.push({ ...tap, atMs: tap.atMs + MIN_RAMP_MS });
     const settledMs = last().atMs + Math.max(MIN_RAMP_MS, tap.lengthMs);
-    if (settledMs + MIN_RAMP_MS <= (taps[index + 1]?.atMs ?? Infinity)) addBuzzPoint(settledMs);
+    if (settledMs + MIN_RAMP_MS <= (taps[index + 1]?.atMs ?? Infinity)) addBuzzPoint(settledMs, settledMs);
   });
 
   let endMs = levels.length;
