@@ -7,6 +7,7 @@ const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 /** A name that every file system takes, and that can neither hide a file nor leave its folder. */
 export function fileName(name: string, extension: string, copy: number = 1): string {
   const stem = cleanName(name)
+    .replace(/(\d)\/(?=\d)/g, '$1-')
     .replace(UNSAFE, ' ')
     .replace(/\.{2,}/g, ' ')
     .replace(/\s+/g, ' ')

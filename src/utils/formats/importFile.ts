@@ -1,11 +1,10 @@
-import { z } from 'zod';
 import { stage, type Job } from '../job';
 import { Refusal } from '../refusal';
 import { readAhap } from './ahap/read';
 import { patternNameOf } from './fileName';
 import { readHaptic } from './haptic/read';
 import { readThrumJson } from './json/read';
-import { looseObject } from './reading/fields';
+import { anything, looseObject } from './reading/fields';
 import { parseJson } from './reading/parseJson';
 import type { Imported } from './types';
 
@@ -13,10 +12,10 @@ const MAX_MEGABYTES = 25;
 
 /** The key at a file's root that gives each format away. */
 const markersSchema = looseObject({
-  format: z.unknown().optional(),
-  events: z.unknown().optional(),
-  Pattern: z.unknown().optional(),
-  signals: z.unknown().optional(),
+  format: anything,
+  events: anything,
+  Pattern: anything,
+  signals: anything,
 });
 
 function readerFor(root: unknown): (root: unknown, name: string) => Job<Imported> {

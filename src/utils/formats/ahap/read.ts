@@ -26,6 +26,9 @@ function* readEvent(written: WrittenEvent, report: Report): Job<FileEvent> {
   const given = yield* readEach(written.EventParameters, eventParameterSchema, report, 'skippedParameter');
   const parameters: EventParameters = {};
   for (const { ParameterID, ParameterValue } of given) parameters[ParameterID] = ParameterValue;
+  if (parameters.intensity === undefined) report.add('noIntensity');
+  if (parameters.sharpness === undefined) report.add('noSharpness');
+  if (written.strayCurves) report.add('strayCurves');
 
   const start = report.clamp(written.Time, 0, Infinity);
   const time = round3(start);
@@ -76,12 +79,13 @@ function* bakeEach(events: FileEvent[], controls: Controls, report: Report): Job
   return baked;
 }
 
-export function* readAhap(file: unknown, name: string): Job<Imported> {
-  const pattern = fileSchema.safeParse(file).data?.Pattern;
-  if (!pattern) throw new Refusal('The "Pattern" of this AHAP file isn\'t a list.');
+export function* readAhap(root: unknown, name: string): Job<Imported> {
+  const file = fileSchema.safeParse(root).data;
+  if (!file) throw new Refusal('The "Pattern" of this AHAP file isn\'t a list.');
 
   const report = new Report();
-  const entries = yield* stage(readEach(pattern, entrySchema, report, 'skippedEntry'), 0, 0.1);
+  if (file.strayCurves) report.add('strayCurves');
+  const entries = yield* stage(readEach(file.Pattern, entrySchema, report, 'skippedEntry'), 0, 0.1);
   const all = (kind: keyof (typeof entries)[number]): unknown[] =>
     entries.flatMap(entry => entry[kind] ?? []);
   const written = yield* stage(readEvents(all('Event'), report), 0.1, 0.4);

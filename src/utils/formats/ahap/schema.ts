@@ -1,12 +1,28 @@
 import { z } from 'zod';
-import { keyword, list, looseBoolean, looseNumber, looseObject, looseSeconds } from '../reading/fields';
+import {
+  anything,
+  keyword,
+  list,
+  looseBoolean,
+  looseNumber,
+  looseObject,
+  looseSeconds,
+} from '../reading/fields';
 
 /** "HapticAttackTime", "attackTime" and "attack_time" are all "attacktime". */
 const term = keyword.overwrite(word => word.replace(/^haptic|[\s_-]/g, ''));
 
-const anything = z.unknown().optional();
+/** Curves that aren't entries of `Pattern` are read only to be reported: Core Haptics ignores them too. */
+const STRAY_CURVES = { ParameterCurve: 'strayCurves', ParameterCurves: 'strayCurves' } as const;
 
-export const fileSchema = looseObject({ Pattern: list });
+/** Hand-written files give `{ "HapticIntensity": 1 }` in place of a list. */
+const parameterMap = z
+  .record(z.string(), z.unknown())
+  .transform(map =>
+    Object.entries(map).map(([ParameterID, ParameterValue]) => ({ ParameterID, ParameterValue })),
+  );
+
+export const fileSchema = looseObject({ Pattern: list, strayCurves: anything }, STRAY_CURVES);
 
 export const entrySchema = looseObject(
   { Event: anything, Parameter: anything, ParameterCurve: anything },
@@ -18,9 +34,16 @@ export const eventSchema = looseObject(
     EventType: term.pipe(z.enum(['transient', 'continuous', 'audiocontinuous', 'audiocustom'])),
     Time: looseSeconds.default(0),
     EventDuration: looseSeconds.default(0),
-    EventParameters: list.default([]),
+    EventParameters: z.union([list, parameterMap]).default([]),
+    strayCurves: anything,
   },
-  { Type: 'EventType', RelativeTime: 'Time', Duration: 'EventDuration', Parameters: 'EventParameters' },
+  {
+    Type: 'EventType',
+    RelativeTime: 'Time',
+    Duration: 'EventDuration',
+    Parameters: 'EventParameters',
+    ...STRAY_CURVES,
+  },
 );
 
 export const eventParameterSchema = looseObject(

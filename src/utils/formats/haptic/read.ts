@@ -7,6 +7,7 @@ import { Refusal } from '../../refusal';
 import { buzzEvent } from '../buzz';
 import { inTimeOrder, mapValues, refineCurve, sliceUpTo } from '../curves';
 import {
+  anything,
   list,
   looseNumber,
   looseObject,
@@ -25,7 +26,7 @@ const NO_FREQUENCY = [{ time: 0, value: 0 }];
 
 const headerSchema = looseObject({
   version: z
-    .union([looseObject({ major: z.unknown().optional() }).transform(version => version.major), z.unknown()])
+    .union([looseObject({ major: anything }).transform(version => version.major), z.unknown()])
     .optional(),
 });
 

@@ -9,11 +9,13 @@ import { repairTempo } from '../../pattern/tempo';
 import type { CurvePoint, Envelope, EventDraft, Tempo } from '../../pattern/types';
 import { Refusal } from '../../refusal';
 import {
+  anything,
   keyword,
   list,
   looseBoolean,
   looseNumber,
   looseObject,
+  mapJob,
   readEach,
   refuseNewerVersion,
 } from '../reading/fields';
@@ -24,10 +26,10 @@ import { FORMAT_MARKER } from './write';
 
 const fileSchema = looseObject({
   format: keyword.catch(''),
-  version: z.unknown().optional(),
+  version: anything,
   name: z.union([z.string(), z.number().transform(String)]).catch(''),
   events: list.optional().catch(undefined),
-  tempo: z.unknown().optional(),
+  tempo: anything,
 });
 
 const eventSchema = looseObject({
@@ -132,10 +134,9 @@ export function* readThrumJson(root: unknown, fallbackName: string): Job<Importe
   if (!file.events) throw new Refusal('This pattern file has no list of "events".');
 
   const report = new Report();
-  const written = yield* stage(readEach(file.events, eventSchema, report, 'skippedEvent'), 0, 0.6);
-  const drafts: EventDraft[] = [];
-  for (const event of withinLimits(written, report))
-    drafts.push(yield* stage(readEvent(event, report), 0.6, 0.6));
+  const written = yield* stage(readEach(file.events, eventSchema, report, 'skippedEvent'), 0, 0.2);
+  const reading = mapJob(withinLimits(written, report), event => readEvent(event, report));
+  const drafts = yield* stage(reading, 0.2, 0.8);
   if (file.events.length > 0 && drafts.length === 0) throw report.nothingUsable();
 
   const name = cleanName(file.name.trim() || fallbackName);

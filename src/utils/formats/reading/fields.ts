@@ -41,6 +41,8 @@ export function looseObject<Shape extends z.ZodRawShape>(
   }, z.object(shape));
 }
 
+export const anything = z.unknown().optional();
+
 /** A list whose entries are left for `readEach`, so that one bad entry doesn't fail the rest. */
 export const list = z.custom<unknown[]>(Array.isArray);
 

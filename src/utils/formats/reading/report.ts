@@ -23,6 +23,9 @@ const SENTENCES = {
   garbledName: () => "Some letters of the name can't be read. Save the file as UTF-8 to keep them.",
   audio: count => `Left out ${countOf(count, 'audio event')}.`,
   control: count => `Left out ${countOf(count, 'control')} of something other than intensity or sharpness.`,
+  strayCurves: () => 'Left out curves that are not entries of the "Pattern" list, as an iPhone would.',
+  noIntensity: count => `Gave intensity 1 to ${events(count)} with none.`,
+  noSharpness: count => `Gave sharpness 0.5 to ${events(count)} with none.`,
   approximate: count =>
     `Attack, decay and release are approximate in ${events(count)}: Apple doesn't publish their timing.`,
   unmuted: count =>
