@@ -31,11 +31,11 @@ function entryOf(type: EventType, { fromMs, toMs }: Step, intensity: number, sha
  */
 function entriesOf(track: Track): Entry[] {
   const sharpness = buzzSharpness(track.bars, track.levels);
-  return trackSteps(track, INTENSITY_TOLERANCE).flatMap(step => {
+  return trackSteps(track, () => INTENSITY_TOLERANCE).flatMap(step => {
     const intensity = round3(step.level);
     if (step.tap) return [entryOf('transient', step, intensity, step.tap.sharpness)];
     if (intensity === 0) return [];
-    return cutSteps(sharpness, step.fromMs, step.toMs, SHARPNESS_TOLERANCE).map(part =>
+    return cutSteps(sharpness, step.fromMs, step.toMs, () => SHARPNESS_TOLERANCE).map(part =>
       entryOf('continuous', part, intensity, part.level),
     );
   });

@@ -56,6 +56,13 @@ describe('waveform', () => {
     expect([played[100], played[199], played[200]]).toEqual([163, 41, 163]);
   });
 
+  test('a tap keeps its strength until a buzz swells past it', () => {
+    expect(effectOf([tap(0, 0.5, 0), bar(0.015, 0.1, 1)], AMPLITUDE)).toMatchObject({
+      timings: [15, 100],
+      amplitudes: [64, 255],
+    });
+  });
+
   test('a tap lasts from 36 ms (round) to 20 ms (sharp), however faint', () => {
     expect(amplitudesOf([tap(0, 0.001, 0)])).toEqual(Array(36).fill(1));
     expect(amplitudesOf([tap(0, 1, 1)])).toEqual(Array(20).fill(255));

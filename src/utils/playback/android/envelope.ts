@@ -89,8 +89,9 @@ function tracePoints({ taps, bars, levels }: Track, maxPoints: number): Point[] 
     const isSilent = ducked === 0 && last().intensity === 0 && before?.intensity === 0;
     if (isSilent && tap.atMs - before.atMs <= MAX_RAMP_MS) points.pop();
     if (tap.atMs >= MIN_RAMP_MS) points.push({ ...tap, intensity: ducked });
-    points.push({ ...tap, atMs: tap.atMs + MIN_RAMP_MS });
-    const settledMs = last().atMs + Math.max(MIN_RAMP_MS, tap.lengthMs);
+    const peakMs = tap.atMs + MIN_RAMP_MS;
+    points.push({ ...tap, atMs: peakMs, intensity: Math.max(tap.intensity, levels[peakMs]) });
+    const settledMs = peakMs + Math.max(MIN_RAMP_MS, tap.lengthMs);
     if (settledMs + MIN_RAMP_MS <= (taps[index + 1]?.atMs ?? Infinity)) addBuzzPoint(settledMs, settledMs);
   });
 

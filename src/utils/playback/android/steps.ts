@@ -11,6 +11,9 @@ export interface Step {
   tap?: Tap;
 }
 
+/** How far the samples of one step may spread, by the level that it starts at. */
+export type Tolerance = (level: number) => number;
+
 /** The next step is too long to stop at a jump or a silence that is about to come, so cut there instead. */
 function snapToEdge(samples: Float32Array, cutMs: number, tolerance: number): number {
   const jump = tolerance + 2 * Math.abs(samples[cutMs] - samples[cutMs - 1]);
@@ -22,14 +25,15 @@ function snapToEdge(samples: Float32Array, cutMs: number, tolerance: number): nu
   return cutMs;
 }
 
-/** Cuts samples into steps of `MIN_STEP_MS` or more, each as long as they stay within `tolerance`. */
-export function cutSteps(samples: Float32Array, startMs: number, endMs: number, tolerance: number): Step[] {
+/** Cuts samples into steps of `MIN_STEP_MS` or more, each as long as they stay within tolerance. */
+export function cutSteps(samples: Float32Array, startMs: number, endMs: number, toleranceAt: Tolerance): Step[] {
   const steps: Step[] = [];
   for (let ms = startMs; ms < endMs;) {
     const fromMs = ms;
     let low = samples[ms];
     let high = low;
     let sum = 0;
+    const tolerance = toleranceAt(low);
     for (; ms < endMs; ms++) {
       const sample = samples[ms];
       if (sample < low) low = sample;
@@ -52,16 +56,28 @@ export function duckedLevel(levels: Float32Array, tap: Tap): number {
   return DUCK_GAIN * Math.min(tap.intensity, before(1), before(DUCK_MS));
 }
 
+/** A tap holds its level, unless the buzz under it swells past that. */
+function tapSteps(levels: Float32Array, tap: Tap, tolerance: Tolerance): Step[] {
+  const [first, ...rest] = cutSteps(levels, tap.atMs, tap.atMs + tap.lengthMs, tolerance);
+  const steps: Step[] = [{ ...first, level: Math.max(first.level, tap.intensity), tap }];
+  for (const buzz of rest) {
+    const last = steps[steps.length - 1];
+    if (buzz.level > last.level) steps.push(buzz);
+    else last.toMs = buzz.toMs;
+  }
+  return steps;
+}
+
 /** The track's intensity as steps with no gaps. A tap replaces the buzz, which ducks just before it. */
-export function trackSteps({ taps, levels }: Track, tolerance: number): Step[] {
+export function trackSteps({ taps, levels }: Track, tolerance: Tolerance): Step[] {
   const steps: Step[] = [];
   let ms = 0;
   for (const tap of taps) {
     const duckMs = tap.atMs - ms < DUCK_MS + MIN_STEP_MS ? ms : tap.atMs - DUCK_MS;
     steps.push(...cutSteps(levels, ms, duckMs, tolerance));
     if (duckMs < tap.atMs) steps.push({ fromMs: duckMs, toMs: tap.atMs, level: duckedLevel(levels, tap) });
+    steps.push(...tapSteps(levels, tap, tolerance));
     ms = tap.atMs + tap.lengthMs;
-    steps.push({ fromMs: tap.atMs, toMs: ms, level: tap.intensity, tap });
   }
   // The last step is the track's silent tail.
   return steps.concat(cutSteps(levels, ms, levels.length, tolerance).slice(0, -1));

@@ -16,7 +16,7 @@ export interface Tap {
   lengthMs: number;
   /** The longest that it could last and still leave a gap before the next tap. */
   roomMs: number;
-  /** Never less than the buzz that it replaces. */
+  /** Never less than the buzz that it starts on. */
   intensity: number;
   sharpness: number;
 }
@@ -62,9 +62,7 @@ export function makeTrack(events: readonly HapticEvent[], cutOffMs: number = Inf
   const taps = hits.map(({ atMs, intensity, sharpness }, index): Tap => {
     const roomMs = roomWithin((hits[index + 1]?.atMs ?? Infinity) - atMs);
     const lengthMs = Math.min(roomMs, Math.round(ROUND_TAP_MS + (SHARP_TAP_MS - ROUND_TAP_MS) * sharpness));
-    let peak = Math.min(1, intensity);
-    for (let ms = atMs; ms < atMs + lengthMs; ms++) if (levels[ms] > peak) peak = levels[ms];
-    return { atMs, lengthMs, roomMs, intensity: peak, sharpness: round3(sharpness) };
+    return { atMs, lengthMs, roomMs, intensity: clamp(intensity, levels[atMs], 1), sharpness: round3(sharpness) };
   });
   return { taps, bars, levels };
 }

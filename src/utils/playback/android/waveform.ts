@@ -1,9 +1,11 @@
-import { trackSteps } from './steps';
+import { trackSteps, type Tolerance } from './steps';
 import type { Track } from './track';
 import type { WaveformEffect } from './types';
 
 export const MAX_AMPLITUDE = 255;
-const INTENSITY_TOLERANCE = 0.015;
+const AMPLITUDE_SPREAD = 3 / MAX_AMPLITUDE;
+
+const tolerance: Tolerance = intensity => Math.sqrt(intensity * intensity + AMPLITUDE_SPREAD) - intensity;
 
 /** Felt intensity grows as the root of amplitude. Only silence becomes 0. */
 function amplitudeOf(intensity: number): number {
@@ -13,7 +15,7 @@ function amplitudeOf(intensity: number): number {
 export function planWaveform(track: Track): WaveformEffect {
   const timings: number[] = [];
   const amplitudes: number[] = [];
-  for (const { fromMs, toMs, level } of trackSteps(track, INTENSITY_TOLERANCE)) {
+  for (const { fromMs, toMs, level } of trackSteps(track, tolerance)) {
     const amplitude = amplitudeOf(level);
     const last = timings.length - 1;
     if (amplitude === amplitudes[last]) timings[last] += toMs - fromMs;
