@@ -16,7 +16,10 @@ function movedTo(copy: Pattern): string {
 /** A pattern's unsaved edit if it has one, else its record. */
 export function workingCopy(library: Library, id: string): AppThunk<Promise<Pattern>> {
   return async (_dispatch, getState) => {
-    const pattern: Pattern | null = getState().saving.unsaved[id] ?? (await library.read(id));
+    const unsaved = (): Pattern | undefined => getState().saving.unsaved[id];
+    const stored = unsaved() ? null : await library.read(id);
+    // An open Editor may have made an edit during the read.
+    const pattern = unsaved() ?? stored;
     if (pattern && !pattern.deletedAt) return pattern;
     throw new Refusal(
       library.isUnreadable(id)

@@ -34,6 +34,8 @@ export interface CloudContainer {
   read(id: string): Promise<CloudFile | null>;
   /** Clears the conflict versions named in `merged`, and resolves with the file's new mark. */
   write(id: string, json: string, merged: string[]): Promise<string>;
+  /** Clears those conflict versions, and leaves the file itself as it is. */
+  clearConflicts(id: string, merged: string[]): Promise<void>;
   remove(id: string): Promise<void>;
   status(): Promise<CloudStatus>;
   /** Files, upload state or the account changed. */
