@@ -84,7 +84,7 @@ async function exchange(context: SyncContext, isCancelled: () => boolean): Promi
   return {
     problem: failures > 0 ? 'failed' : null,
     waiting: isCancelled() || entries.some(entry => !entry.downloaded),
-    skipped: await records.withLibrary(library => skippedFiles(library, memory)),
+    skipped: await records.withLibrary(library => skippedFiles(library, skipped)),
   };
 }
 
