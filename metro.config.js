@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // jsonc-parser's `main` is a UMD build whose inner requires Metro cannot follow; its `module` is plain.
+  resolver: { resolverMainFields: ['react-native', 'browser', 'module', 'main'] },
+});

@@ -7,6 +7,7 @@ import { startLibrary } from './library/loading';
 import { rootReducer } from './reducer';
 import { startSaving } from './saving/autosave';
 import { startSettings } from './settings/persistence';
+import { startSync } from './sync/scheduler';
 import type { AppDispatch, Extra, RootState, Runtime } from './types';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
@@ -35,6 +36,6 @@ export function createStore(services: Services): AppStore {
     getState: store.getState,
     services: extra,
   };
-  for (const start of [startSettings, startLibrary, startSaving, startDiagnostics]) start(runtime);
+  for (const start of [startSettings, startLibrary, startSaving, startSync, startDiagnostics]) start(runtime);
   return store;
 }

@@ -12,6 +12,8 @@ export interface Services {
   feedback: TapFeedback;
   audio: Audio;
   storage: KeyValueStorage;
+  /** Sounds kept behind patterns. They are too big to go into the phone's backup with the library. */
+  soundStorage: KeyValueStorage;
   cloud: CloudContainer;
   files: Files;
   clipboard: Clipboard;

@@ -39,6 +39,7 @@ export function testServices(overrides = {}) {
     clock,
     engine: loggingEngine({ kind: 'core-haptics' }, clock),
     storage: faultyStorage(memoryStorage()),
+    soundStorage: memoryStorage(),
     cloud: {
       status: async () => ({ problem: 'signed-out', account: null, uploading: false, folderName: null }),
       onChange: () => () => {},
