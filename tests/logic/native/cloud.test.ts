@@ -106,6 +106,15 @@ test('a write keeps unmerged versions, and gives the mark that the next listing 
   expect(await cloud.list()).toEqual([{ id: 'p', mark, downloaded: true }]);
 });
 
+test('clears merged versions without writing the file', async () => {
+  const { cloud, put, calls, contents } = cloudWith({ 'p.json': 'ours', 'p 2.json': 'unreadable' });
+  await cloud.clearConflicts('p', [put('p 3.json', 'older').handle]);
+
+  expect(calls).toEqual(['list']);
+  expect(contents()).toEqual(['p 2.json: unreadable', 'p.json: ours']);
+  expect((await cloud.read('p'))?.conflicts).toHaveLength(1);
+});
+
 test('a renamed copy stands in for a missing file until the next write', async () => {
   const { cloud, contents } = cloudWith({ 'p 2.json': 'old' });
 

@@ -16,7 +16,9 @@
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
+        android:dataExtractionRules="@xml/backup_rules"
         android:enableOnBackInvokedCallback="false"
+        android:fullBackupContent="@xml/backup_rules_before_android_12"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:supportsRtl="false"

@@ -29,68 +29,66 @@ export function cloudContainerOver(native: Spec, clock: Clock): CloudContainer {
     throw new Error('The cloud did not finish listing its files.');
   }
 
-  function textOf(document: CloudDocument): Promise<string> {
-    return document.size > MAX_FILE_BYTES ? Promise.resolve('') : native.read(document.handle);
+  async function contentOf({ handle, size }: CloudDocument): Promise<{ version: string; text: string }> {
+    return { version: handle, text: size > MAX_FILE_BYTES ? '' : await native.read(handle) };
   }
 
-  async function notingFailure<Result>(call: () => Promise<Result>): Promise<Result> {
-    try {
-      return await call();
-    } catch (error) {
-      failure = (error as { code?: string }).code === 'full' ? 'full' : 'refused';
-      throw error;
-    }
+  function noteFailure(error: { code?: string }): never {
+    failure = error.code === 'full' ? 'full' : 'refused';
+    throw error;
+  }
+
+  /** Gives the documents that remain. */
+  async function removeAmong(documents: CloudDocument[], handles: string[]): Promise<CloudDocument[]> {
+    const doomed = documents.filter(({ handle }) => handles.includes(handle));
+    for (const { handle } of doomed) await native.remove(handle);
+    return documents.filter(document => !doomed.includes(document));
   }
 
   return {
-    list: () =>
-      notingFailure(async () =>
-        [...(await listAgain()).versions].map(([id, versions]) => ({
-          id,
-          mark: markOf(versions, clock.now()),
-          downloaded: versions.every(version => version.downloaded),
-        })),
-      ),
+    async list() {
+      return Array.from((await listAgain()).versions, ([id, versions]) => ({
+        id,
+        mark: markOf(versions, clock.now()),
+        downloaded: versions.every(version => version.downloaded),
+      }));
+    },
 
-    read: id =>
-      notingFailure(async () => {
-        const found = (index ?? (await listAgain())).versions.get(id);
-        if (!found) return null;
-        const [file, ...conflicts] = await Promise.all(
-          found.map(async document => ({ version: document.handle, text: await textOf(document) })),
-        );
-        return { text: file.text, conflicts };
-      }),
+    async read(id) {
+      const { versions } = index ?? (await listAgain());
+      const [file, ...conflicts] = await Promise.all((versions.get(id) ?? []).map(contentOf));
+      return file ? { text: file.text, conflicts } : null;
+    },
 
-    write: (id, json, merged) =>
-      notingFailure(async () => {
-        const { account, versions } = index ?? (await listAgain());
-        const [file, ...conflicts] = versions.get(id) ?? [];
-        const name = fileNameOf(id);
-        const replaces = file?.name === name ? file.handle : null;
-        const remaining = [await native.write(account, name, json, replaces)];
-        // With no file of the plain name, a renamed copy was read in its place.
-        if (file && !replaces) await native.remove(file.handle);
-        for (const conflict of conflicts) {
-          if (merged.includes(conflict.handle)) await native.remove(conflict.handle);
-          else remaining.push(conflict);
-        }
-        versions.set(id, remaining);
-        return markOf(remaining, clock.now());
-      }),
+    async write(id, json, merged) {
+      const { account, versions } = index ?? (await listAgain());
+      const [file, ...conflicts] = versions.get(id) ?? [];
+      const name = fileNameOf(id);
+      const replaces = file?.name === name ? file.handle : null;
+      const written = await native.write(account, name, json, replaces).catch(noteFailure);
+      // With no file of the plain name, a renamed copy was read in its place.
+      if (file && !replaces) await native.remove(file.handle);
+      const remaining = [written, ...(await removeAmong(conflicts, merged))];
+      versions.set(id, remaining);
+      return markOf(remaining, clock.now());
+    },
 
-    remove: id =>
-      notingFailure(async () => {
-        const { versions } = index ?? (await listAgain());
-        const file = versions.get(id)?.[0];
-        if (file) await native.remove(file.handle);
-        versions.delete(id);
-      }),
+    async clearConflicts(id, merged) {
+      const { versions } = index ?? (await listAgain());
+      versions.set(id, await removeAmong(versions.get(id) ?? [], merged));
+    },
+
+    async remove(id) {
+      const { versions } = index ?? (await listAgain());
+      const [file, ...conflicts] = versions.get(id) ?? [];
+      if (file) await native.remove(file.handle);
+      versions.set(id, conflicts);
+    },
 
     async status() {
       const state = await native.status();
       const problem = (state.problem as CloudProblem | null) ?? failure;
-      // Only another attempt can tell whether a failure lasts, so it is reported once.
+      // Only another attempt can tell whether a failed write would fail again, so it is reported once.
       failure = null;
       return { ...state, problem };
     },

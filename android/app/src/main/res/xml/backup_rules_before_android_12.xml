@@ -1,0 +1,3 @@
+<full-backup-content>
+    <exclude domain="file" path="async-storage/databases/thrum-sounds" />
+</full-backup-content>
