@@ -3,8 +3,10 @@ import { MIN_DURATION } from '../../pattern/limits';
 import { eventEnd } from '../../pattern/measure';
 import { round3 } from '../../pattern/precision';
 import { Refusal } from '../../refusal';
-import { mapJob, readEach } from '../reading/fields';
-import { splitIntoParts, type FileEvent } from '../reading/parts';
+import { readEach } from '../reading/fields';
+import { mapJob } from '../reading/mapJob';
+import { refuseIfTooManyEvents, splitIntoParts, type FileEvent } from '../reading/parts';
+import { refuseIfTooDense } from '../reading/pointBudget';
 import { Report } from '../reading/report';
 import type { Imported } from '../types';
 import { bake, builtInEnvelope } from './bake';
@@ -18,9 +20,6 @@ import {
   type EventParameters,
   type WrittenEvent,
 } from './schema';
-
-/** Each event gets its own copy of the curves over it, so a small file can ask for billions of points. */
-const MAX_BAKED_POINTS = 1_000_000;
 
 function* readEvent(written: WrittenEvent, report: Report): Job<FileEvent> {
   const given = yield* readEach(written.EventParameters, eventParameterSchema, report, 'skippedParameter');
@@ -53,6 +52,7 @@ function* readEvent(written: WrittenEvent, report: Report): Job<FileEvent> {
 }
 
 function* readEvents(entries: unknown[], report: Report): Job<FileEvent[]> {
+  refuseIfTooManyEvents(entries.length);
   const written = yield* stage(readEach(entries, eventSchema, report, 'skippedEvent'), 0, 0.4);
   const haptic = written.filter(event => !event.EventType.startsWith('audio'));
   report.add('audio', written.length - haptic.length);
@@ -70,9 +70,7 @@ function* bakeEach(events: FileEvent[], controls: Controls, report: Report): Job
     const end = eventEnd(event);
     points +=
       pointsBetween(controls.intensity, event.time, end) + pointsBetween(controls.sharpness, event.time, end);
-    if (points > MAX_BAKED_POINTS) {
-      throw new Refusal('This file is too dense to open: its events would need over a million curve points.');
-    }
+    refuseIfTooDense(points);
     baked.push(bake(event, controls, report));
     yield baked.length / events.length;
   }

@@ -16,6 +16,7 @@ import {
   refuseNewerVersion,
 } from '../reading/fields';
 import { splitIntoParts, type FileEvent } from '../reading/parts';
+import { refuseIfTooDense } from '../reading/pointBudget';
 import { Report } from '../reading/report';
 import type { Imported } from '../types';
 
@@ -23,6 +24,7 @@ import type { Imported } from '../types';
 const PAUSE_SECONDS = 0.1;
 /** What Lofelt's and Meta's converters play when a clip gives no frequency. */
 const NO_FREQUENCY = [{ time: 0, value: 0 }];
+const POINTS_PER_STEP = 32;
 
 const headerSchema = looseObject({
   version: z
@@ -69,8 +71,28 @@ function soundingSpans(amplitude: CurvePoint[]): { from: number; to: number }[] 
 }
 
 /** Intensity is the root of amplitude, and sharpness of frequency. Under a root, straight lines bend. */
-function root(points: CurvePoint[]): CurvePoint[] {
-  return refineCurve(mapValues(points, Math.sqrt), time => Math.sqrt(valueAt(points, time)));
+function* root(points: CurvePoint[]): Job<CurvePoint[]> {
+  const levels = mapValues(points.slice(0, 1), Math.sqrt);
+  for (let first = 0; first < points.length - 1; first += POINTS_PER_STEP) {
+    const run = points.slice(first, first + POINTS_PER_STEP + 1);
+    levels.push(...refineCurve(mapValues(run, Math.sqrt), time => Math.sqrt(valueAt(run, time))).slice(1));
+    refuseIfTooDense(levels.length);
+    yield first / points.length;
+  }
+  return levels;
+}
+
+function* readBuzzes(amplitude: CurvePoint[], frequency: CurvePoint[]): Job<FileEvent[]> {
+  const intensity = yield* stage(root(amplitude), 0, 0.3);
+  const sharpness = yield* stage(root(frequency.length > 0 ? frequency : NO_FREQUENCY), 0.3, 0.6);
+  const spans = soundingSpans(amplitude);
+  const buzzes: FileEvent[] = [];
+  for (const { from, to } of spans) {
+    const levels = { intensity: sliceUpTo(intensity, from, to), sharpness: sliceUpTo(sharpness, from, to) };
+    buzzes.push(buzzEvent({ time: from, duration: round3(to - from), ...levels }));
+    yield 0.6 + (0.4 * buzzes.length) / spans.length;
+  }
+  return buzzes;
 }
 
 function* readPoints<Point extends { time: number }>(
@@ -101,19 +123,7 @@ export function* readHaptic(file: unknown, name: string): Job<Imported> {
     value: report.clamp(point.frequency),
   }));
 
-  const spans = soundingSpans(amplitude);
-  const buzzes: FileEvent[] = [];
-  for (const { from, to } of spans) {
-    yield 0.5 + (0.2 * buzzes.length) / spans.length;
-    buzzes.push(
-      buzzEvent({
-        time: from,
-        duration: round3(to - from),
-        intensity: root(sliceUpTo(amplitude, from, to)),
-        sharpness: root(sliceUpTo(frequency.length > 0 ? frequency : NO_FREQUENCY, from, to)),
-      }),
-    );
-  }
+  const buzzes = yield* stage(readBuzzes(amplitude, frequency), 0.5, 0.8);
   const events = buzzes.concat(readTaps(amplitudePoints, report));
-  return yield* stage(splitIntoParts(name, { events }, report), 0.7, 1);
+  return yield* stage(splitIntoParts(name, { events }, report), 0.8, 1);
 }

@@ -15,10 +15,10 @@ import {
   looseBoolean,
   looseNumber,
   looseObject,
-  mapJob,
   readEach,
   refuseNewerVersion,
 } from '../reading/fields';
+import { mapJob } from '../reading/mapJob';
 import { fitPointBudget } from '../reading/pointBudget';
 import { Report } from '../reading/report';
 import type { Imported } from '../types';

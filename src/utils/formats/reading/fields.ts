@@ -1,14 +1,17 @@
 import { z } from 'zod';
-import { stage, type Job } from '../../job';
+import type { Job } from '../../job';
 import { Refusal } from '../../refusal';
 import { parseTypedNumber } from '../../words';
 import type { Change, Report } from './report';
 
 /** Rejecting an entry is slow, and a file with this many bad ones is not a pattern. */
 const MAX_UNREADABLE = 10_000;
+const MAX_DIGITS = 64;
+const ENTRIES_PER_STEP = 32;
 
 function unquote(value: unknown): unknown {
-  return typeof value === 'string' && value.trim() ? (parseTypedNumber(value) ?? Number(value)) : value;
+  if (typeof value !== 'string' || value.length > MAX_DIGITS || !value.trim()) return value;
+  return parseTypedNumber(value) ?? Number(value);
 }
 
 /** A finite number, in quotes or not. */
@@ -32,8 +35,9 @@ export function looseObject<Shape extends z.ZodRawShape>(
   return z.preprocess(input => {
     if (typeof input !== 'object' || input === null || Array.isArray(input)) return input;
     const known: Record<string, unknown> = {};
-    for (const [written, value] of Object.entries(input)) {
-      const key = keys.get(written.trim().toLowerCase());
+    for (const written in input) {
+      const value = input[written as keyof typeof input];
+      const key = keys.get(written) ?? keys.get(written.trim().toLowerCase());
       // Where a file has both, the proper spelling wins.
       if (key && value !== null && (written === key || !(key in known))) known[key] = value;
     }
@@ -60,7 +64,7 @@ export function* readEach<Entry>(
     else if (report.add(skipped) > MAX_UNREADABLE) {
       throw new Refusal("This file is too damaged to open: more than 10,000 of its entries can't be read.");
     }
-    yield i / entries.length;
+    if ((i + 1) % ENTRIES_PER_STEP === 0) yield i / entries.length;
   }
   return usable;
 }
@@ -71,17 +75,4 @@ export function refuseNewerVersion(version: unknown = 1): void {
   if (number === undefined || number > 1) {
     throw new Refusal(`Unsupported file version${number ? ` ${number}` : ''}. Thrum opens version 1.`);
   }
-}
-
-/** Runs a job for each item, as one job. */
-export function* mapJob<Item, Result>(
-  items: readonly Item[],
-  jobFor: (item: Item) => Job<Result>,
-): Job<Result[]> {
-  const results: Result[] = [];
-  for (let i = 0; i < items.length; i++) {
-    yield i / items.length;
-    results.push(yield* stage(jobFor(items[i]), i / items.length, (i + 1) / items.length));
-  }
-  return results;
 }

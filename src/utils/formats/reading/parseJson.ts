@@ -1,6 +1,7 @@
 import { DecodeUTF8 } from 'fflate';
 import { parse, printParseErrorCode, visit } from 'jsonc-parser';
 import type { Job } from '../../job';
+import { MAX_NAME } from '../../pattern/limits';
 import { Refusal } from '../../refusal';
 
 const CHUNK_BYTES = 16_384;
@@ -73,8 +74,10 @@ export function* parseJson(bytes: Uint8Array): Job<unknown> {
     // Large files come from programs and are strict JSON, which the engine reads without a visible pause.
     return JSON.parse(text);
   } catch {
-    refuseFirstMistake(text);
+    // The tolerant parser spends dozens of bytes on each blank of a run, and no name is this long.
+    const compact = text.replace(/[ \t]+/g, blanks => blanks.slice(0, MAX_NAME));
+    refuseFirstMistake(compact);
     yield 1;
-    return parse(text, [], TOLERANT);
+    return parse(compact, [], TOLERANT);
   }
 }

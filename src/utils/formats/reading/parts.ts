@@ -1,4 +1,4 @@
-import { stage, type Job } from '../../job';
+import type { Job } from '../../job';
 import { DEFAULT_ENVELOPE } from '../../pattern/envelope';
 import { MAX_EVENTS, MAX_FOLDER_NAME, MAX_SECONDS, MIN_DURATION } from '../../pattern/limits';
 import { eventEnd, patternLength } from '../../pattern/measure';
@@ -11,11 +11,13 @@ import type { Design, HapticEvent, Tempo } from '../../pattern/types';
 import { Refusal } from '../../refusal';
 import { inTimeOrder } from '../curves';
 import type { Imported } from '../types';
+import { mapJob } from './mapJob';
 import { fitPointBudget } from './pointBudget';
 import { Report } from './report';
 
 const MAX_PARTS = 100;
 const PATTERN_HOLDS = `A pattern holds ${MAX_SECONDS} s and ${MAX_EVENTS} events`;
+const TOO_MANY_PARTS = `${PATTERN_HOLDS}, and this file would need more than ${MAX_PARTS} patterns.`;
 
 /** An event as a file gives it: it may start at any time from 0, and be of any length and density. */
 export type FileEvent = Omit<HapticEvent, 'id' | 'envelope'>;
@@ -56,14 +58,25 @@ function planParts(ordered: FileEvent[], tempo?: Tempo): Part[] {
       from = Math.max(to, barLineAt(next[0].time, tempo));
       continue;
     }
-    if (parts.push({ from, to, events }) > MAX_PARTS) {
-      throw new Refusal(`${PATTERN_HOLDS}, and this file would need more than ${MAX_PARTS} of them.`);
-    }
+    if (parts.push({ from, to, events }) > MAX_PARTS) throw new Refusal(TOO_MANY_PARTS);
     next = next.filter(event => event.time >= to || eventEnd(event) > to);
     while (next.length <= MAX_EVENTS && taken < ordered.length) next.push(ordered[taken++]);
     from = to;
   }
   return parts;
+}
+
+function cutOut({ events, from, to }: Part, report: Report): HapticEvent[] {
+  const cut = sliceEvents(
+    events.map(event => ({ ...event, id: '', envelope: DEFAULT_ENVELOPE })),
+    from,
+    to,
+  );
+  report.add(
+    'widened',
+    cut.filter(({ type, duration }) => type === 'continuous' && duration < MIN_DURATION).length,
+  );
+  return makeEvents(cut);
 }
 
 /** A pattern doesn't keep the silence around it, so only this note tells how the parts fit together. */
@@ -74,6 +87,11 @@ function timingNotes(parts: Part[]): string[] {
   return [
     `Split into ${parts.length} parts, which start at ${starts.join(', ')} and ${last} s. ${PATTERN_HOLDS}.`,
   ];
+}
+
+/** Lets a reader give up before it has done the work. */
+export function refuseIfTooManyEvents(count: number): void {
+  if (count > MAX_PARTS * MAX_EVENTS) throw new Refusal(TOO_MANY_PARTS);
 }
 
 /** Makes valid patterns of a foreign file's events: one if they fit, else consecutive parts in a folder. */
@@ -89,28 +107,13 @@ export function* splitIntoParts(
 
   const parts = planParts(inTimeOrder(events), tempo);
   const isSplit = parts.length > 1;
-  const designs: Design[] = [];
-  for (const [index, part] of parts.entries()) {
-    yield index / parts.length;
-    const cut = sliceEvents(
-      part.events.map(event => ({ ...event, id: '', envelope: DEFAULT_ENVELOPE })),
-      part.from,
-      part.to,
-    );
-    report.add(
-      'widened',
-      cut.filter(event => event.type === 'continuous' && event.duration < MIN_DURATION).length,
-    );
-    designs.push({
+  const designs = yield* mapJob(parts, function* (part, index): Job<Design> {
+    return {
       name: isSplit ? withSuffix(name, ` ${index + 1}/${parts.length}`) : name,
-      events: yield* stage(
-        fitPointBudget(makeEvents(cut), report),
-        index / parts.length,
-        (index + 1) / parts.length,
-      ),
+      events: yield* fitPointBudget(cutOut(part, report), report),
       ...(tempo && { tempo }),
-    });
-  }
+    };
+  });
   return {
     designs,
     folderName: isSplit ? cleanName(name, MAX_FOLDER_NAME) : null,

@@ -3,10 +3,20 @@ import { simplifyCurve } from '../../pattern/curve';
 import { MAX_POINTS } from '../../pattern/limits';
 import { pointCount } from '../../pattern/measure';
 import type { HapticEvent } from '../../pattern/types';
+import { Refusal } from '../../refusal';
 import type { Report } from './report';
 
 const FIRST_TOLERANCE = 0.002;
 const TOLERANCE_GROWTH = 1.5;
+/** Converting multiplies a file's points, so that a small file can ask for more than memory holds. */
+const MAX_CONVERTED_POINTS = 1_000_000;
+
+/** Call it with the running total while converting a file's curves. */
+export function refuseIfTooDense(points: number): void {
+  if (points > MAX_CONVERTED_POINTS) {
+    throw new Refusal('This file is too dense to open: its events would need over a million curve points.');
+  }
+}
 
 function simplifyEvent(event: HapticEvent, tolerance: number): HapticEvent {
   const simpler = { ...event };
