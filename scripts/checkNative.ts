@@ -1,7 +1,9 @@
+import { checkAndroidFolder } from './native/androidFolder';
 import { checkAndroidProject } from './native/androidProject';
 import { checkBundle } from './native/bundle';
 import type { Outcome } from './native/check';
 import { checkHermesGlobals } from './native/hermesGlobals';
+import { checkICloud } from './native/iCloud';
 import { checkModules } from './native/modules';
 import { runKotlin } from './native/runKotlin';
 import { runSwift } from './native/runSwift';
@@ -20,6 +22,8 @@ const CHECKS: Record<string, () => Outcome | Promise<Outcome>> = {
   syntax: checkSyntax,
   swift: runSwift,
   kotlin: runKotlin,
+  icloud: checkICloud,
+  'android-folder': checkAndroidFolder,
 };
 
 async function verdictOn(name: string): Promise<['passed' | 'failed' | 'skipped', string]> {

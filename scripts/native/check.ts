@@ -30,13 +30,25 @@ export function outputFolder(name: string): string {
   return folder;
 }
 
-/** Silent unless the program fails. */
-export function run(program: string, args: string[]): void {
+/** Gives the program's output, and throws with all of it if the program fails. */
+export function run(program: string, args: string[]): string {
   const { status, error, stdout, stderr } = spawnSync(program, args, {
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
   if (status !== 0) throw error ?? new Error(`${program} ${args.join(' ')}\n${stdout}${stderr}`);
+  return stdout;
+}
+
+export function isInstalled(compiler: string): boolean {
+  return spawnSync(compiler, ['-version']).status === 0;
+}
+
+/** For a stand-in's program, which prints a line as each of its scenarios passes. */
+export function scenariosPassed(output: string): Outcome {
+  return {
+    passed: `compiles, and passes ${output.trim().split('\n').length} scenarios against the stand-in`,
+  };
 }
 
 /** Has Babel read a TypeScript file as it is written, with no preset. */
