@@ -54,10 +54,9 @@ export class Library {
     return null;
   }
 
-  /** Stores patterns whose ids are new, and folders, all or none. */
-  async add(patterns: readonly Pattern[], folders: readonly FolderRecord[] = []): Promise<void> {
-    const fresh = patterns.filter(({ id }) => !this.knows(id));
-    await this.write({ patterns: fresh, folders });
+  /** Stores those patterns whose ids are new: all of them, or none. */
+  async add(patterns: readonly Pattern[]): Promise<void> {
+    await this.write({ patterns: patterns.filter(({ id }) => !this.knows(id)) });
   }
 
   async putFolders(folders: readonly FolderRecord[]): Promise<void> {
