@@ -1,8 +1,7 @@
 import settings from '../../../diagnostics.json';
 import type { DiagnosticsHost, UnhandledListener } from '../services/diagnostics';
-import type { Unsubscribe } from '../services/subscription';
 
-/** How long a fatal error waits for its report to reach the disk. */
+/** How long a fatal error waits for the listeners to finish writing. */
 const FATAL_WAIT_MS = 1000;
 
 /** The part of `HermesInternal` that React Native's types leave out. */
@@ -14,7 +13,7 @@ interface Hermes {
   }): void;
 }
 
-function onUncaught(listener: UnhandledListener): Unsubscribe {
+function onUncaught(listener: UnhandledListener): void {
   const standard = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler(async (error, isFatal) => {
     const recorded = listener(error, 'uncaught');
@@ -22,33 +21,35 @@ function onUncaught(listener: UnhandledListener): Unsubscribe {
     if (isFatal) await Promise.race([recorded, new Promise<void>(done => setTimeout(done, FATAL_WAIT_MS))]);
     standard(error, isFatal);
   });
-  return () => ErrorUtils.setGlobalHandler(standard);
 }
 
 /** React Native tracks rejections only in debug builds. Hermes has one tracker, so this replaces that one. */
-function onRejection(listener: UnhandledListener): Unsubscribe {
+function onRejection(listener: UnhandledListener): void {
   const hermes: Hermes | null = HermesInternal;
-  let listening = true;
   hermes?.enablePromiseRejectionTracker?.({
     allRejections: true,
     onUnhandled(_id, error) {
       if (__DEV__) console.error('Unhandled promise rejection', error);
-      if (listening) void listener(error, 'rejection');
+      void listener(error, 'rejection');
     },
     onHandled() {},
   });
-  return () => {
-    listening = false;
-  };
 }
 
 export function deviceDiagnostics(): DiagnosticsHost {
+  const listeners = new Set<UnhandledListener>();
+  const tellAll: UnhandledListener = async (error, source) => {
+    await Promise.allSettled(Array.from(listeners, async listener => listener(error, source)));
+  };
+  onUncaught(tellAll);
+  onRejection(tellAll);
+
   return {
     endpoint: settings.endpoint,
     startedAt: Date.now(),
     onUnhandled(listener) {
-      const stops = [onUncaught(listener), onRejection(listener)];
-      return () => stops.forEach(stop => stop());
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './subscription';
 
-/** Resolves once the error is on record. */
+/** Resolves once all that should outlive the error is on disk. */
 export type UnhandledListener = (error: unknown, source: 'uncaught' | 'rejection') => Promise<void>;
 
 /** What the platform gives the diagnostics client. */
@@ -9,6 +9,6 @@ export interface DiagnosticsHost {
   endpoint: string | null;
   /** When the app began to start, by `Clock.now`. */
   startedAt: number;
-  /** Errors that nothing caught. A fatal one waits briefly for the listener before the app closes. */
+  /** Errors that nothing caught. A fatal one waits briefly for the listeners before the app closes. */
   onUnhandled(listener: UnhandledListener): Unsubscribe;
 }

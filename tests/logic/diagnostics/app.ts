@@ -11,20 +11,18 @@ export async function queued(storage) {
 /** The app's store, in a build that reports to `endpoint`. */
 export function launch(endpoint, overrides = {}) {
   const services = testServices(overrides);
-  let listener = async () => {};
+  const listeners = [];
   services.diagnostics = {
     ...services.diagnostics,
     endpoint,
-    onUnhandled(given) {
-      listener = given;
-      return () => {};
-    },
+    onUnhandled: listener => listeners.push(listener),
   };
   const store = createStore(services);
   return {
     ...services,
     store,
-    unhandled: (error, source = 'uncaught') => listener(error, source),
+    unhandled: (error, source = 'uncaught') =>
+      Promise.all(listeners.map(listener => listener(error, source))),
     switchTo: diagnostics => store.dispatch(settingsChanged({ diagnostics })),
   };
 }

@@ -33,6 +33,14 @@ test.each([
   expect(standard).toHaveBeenCalledExactlyOnceWith(error, true);
 });
 
+test('a listener that throws does not keep a fatal error from closing the app', async () => {
+  const { raise, standard } = listenInRelease(() => {
+    throw new Error('Nor this');
+  });
+  await raise(error, true);
+  expect(standard).toHaveBeenCalledExactlyOnceWith(error, true);
+});
+
 test('a rejected promise reaches the listener', () => {
   const listener = vi.fn();
   listenInRelease(listener).tracker.onUnhandled(1, error);
