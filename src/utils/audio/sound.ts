@@ -32,3 +32,13 @@ export function mixSounds(sounds: readonly Sound[], seconds: number): Sound {
   }
   return mix;
 }
+
+export function peakOf(samples: Float32Array): number {
+  let peak = 0;
+  for (let i = 0, end = samples.length; i < end; i++) {
+    const sample = samples[i];
+    if (sample > peak) peak = sample;
+    else if (-sample > peak) peak = -sample;
+  }
+  return peak;
+}

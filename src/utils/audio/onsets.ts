@@ -1,0 +1,108 @@
+import type { Job } from '../job';
+import { attackTime } from './attackTime';
+import { brightnessOf, ceilingOf, powerOf, riseOver, type Frame } from './bands';
+import { peakOf } from './sound';
+import { FRAME_SECONDS, type Spectrum } from './spectrum';
+
+export interface Onset {
+  time: number;
+  /** How far it stands out. From 1 up it is a hit at the default sensitivity. */
+  clarity: number;
+  /** Power and brightness are of what the hit adds to whatever was already sounding. */
+  power: number;
+  brightness: number;
+}
+
+/** Anything less clear is not reported. */
+export const MIN_CLARITY = 0.4;
+
+// Spans of time, in frames.
+/** A frame must top all of these before it, so that a low buzz is not a row of hits. */
+const MEMORY = 5;
+const PEAK_REACH = 3;
+const SURROUNDINGS = 50;
+/** A frame this far from an edge in the sound no longer hears it. */
+const CLEAR = 2;
+
+/** 60 dB under the loudest frame. */
+const FLOOR = 1e-6;
+const LEAST_FLUX = 0.032;
+const FLUX_OVER_USUAL = 4;
+/** Where loudness holds within 2 dB, only a great change of colour is a hit. */
+const STEADY_RATIO = 1.6;
+const LEAST_STEADY_FLUX = 0.5;
+/** A band that drops 13 dB at once has been cut off. */
+const CUT_RATIO = 20;
+
+function quantile(values: Float32Array, part: number): number {
+  return values.slice().sort()[Math.floor((values.length - 1) * part)];
+}
+
+function around(values: Float32Array, t: number, reach: number): Float32Array {
+  return values.subarray(Math.max(0, t - reach), t + reach + 1);
+}
+
+function isPeak(flux: Float32Array, t: number): boolean {
+  for (let k = 1; k <= PEAK_REACH; k++) if (flux[t - k] >= flux[t] || flux[t + k] > flux[t]) return false;
+  return true;
+}
+
+function isSteady(powers: Float32Array, t: number): boolean {
+  const near = around(powers.subarray(CLEAR, -CLEAR), t - CLEAR, SURROUNDINGS / 2);
+  const peaks: number[] = [];
+  for (let i = MEMORY; i <= near.length; i += MEMORY) peaks.push(peakOf(near.subarray(i - MEMORY, i)));
+  return peaks.length > 1 && Math.max(...peaks) < STEADY_RATIO * Math.min(...peaks);
+}
+
+/** What lasts through the first second is taken to have sounded before it, so a hiss starts with no hit. */
+function backgroundOf(frames: readonly Frame[]): Frame {
+  const second = new Float32Array(1 / FRAME_SECONDS);
+  const overTime = (band: number): Float32Array => second.map((_, t) => frames[t]?.[band] ?? 0);
+  return frames[0].map((_, band) => quantile(overTime(band), 0.5));
+}
+
+/** Finds hits as peaks of spectral flux that stand clear of the flux around them. */
+export function* findOnsets(samples: Float32Array, { frames, powers }: Spectrum): Job<Onset[]> {
+  const floor = peakOf(powers) * FLOOR;
+  const background = backgroundOf(frames);
+  const ceilingBefore = (t: number, count: number): Frame =>
+    ceilingOf(t < count ? [background, ...frames.slice(0, Math.max(0, t))] : frames.slice(t - count, t));
+  const ceilingFrom = (t: number): Frame => ceilingOf(frames.slice(t, t + PEAK_REACH));
+
+  // A very short sound has silence for its surroundings.
+  const flux = new Float32Array(Math.max(frames.length, SURROUNDINGS));
+  for (let t = 0; t < frames.length; t++) {
+    flux[t] = riseOver(ceilingBefore(t, MEMORY), frames[t], floor);
+    yield t / frames.length / 2;
+  }
+
+  const onsets: Onset[] = [];
+  for (let t = 0; t < frames.length; t++) {
+    if (flux[t] < LEAST_FLUX * MIN_CLARITY || !isPeak(flux, t)) continue;
+    const before = ceilingBefore(t - 1, CLEAR);
+    const after = ceilingFrom(t + CLEAR);
+    const added = ceilingFrom(t).map((power, band) => Math.max(0, power - before[band]));
+    const power = powerOf(added);
+
+    // A louder sound that is cut, here or by the file's start, clicks. Only what outlasts that is a hit.
+    const cut =
+      frames[t - CLEAR]?.map((was, band) => (was > CUT_RATIO * after[band] ? was : 0)) ?? background;
+    const rise =
+      powerOf(cut) > power
+        ? Math.min(flux[t], riseOver(before, frames[t + CLEAR] ?? before, floor))
+        : flux[t];
+
+    const least = isSteady(powers, t) ? LEAST_STEADY_FLUX : LEAST_FLUX;
+    const clarity = rise / (least + FLUX_OVER_USUAL * quantile(around(flux, t, SURROUNDINGS), 0.6));
+    if (clarity >= MIN_CLARITY && power > floor) {
+      onsets.push({
+        time: attackTime(samples, t * FRAME_SECONDS),
+        clarity,
+        power,
+        brightness: brightnessOf(added),
+      });
+    }
+    yield (1 + t / frames.length) / 2;
+  }
+  return onsets;
+}
