@@ -77,6 +77,7 @@ describe('events', () => {
     });
     expect(imported.designs[0].events).toMatchObject([{ time: 0, intensity: 1, sharpness: 0.5 }]);
     expect(imported.notes).toEqual([
+      'Gave time 0 to 1 event with none.',
       'Gave intensity 1 to 1 event with none.',
       'Gave sharpness 0.5 to 1 event with none.',
     ]);
@@ -96,7 +97,8 @@ describe('events', () => {
     ['Widened 1 continuous event', buzz(0, 0.004)],
     ['Skipped 1 entry', { Comment: 'intro' }],
     ['Skipped 1 event with', tap('soon')],
-    ['Skipped 1 event parameter', tap(0, { Wobble: 1 })],
+    ['Skipped 1 event parameter', buzz(0, 1, { AttackTime: 'slow' })],
+    ['Left out 1 event parameter', tap(0, { AudioPan: 1 })],
     ['Skipped 1 curve point', curve(0, [[0, 'loud']])],
     ['Clamped 1 value', tap(-1)],
     ['Left out 1 control', setting(0, 1, 'AudioVolumeControl')],

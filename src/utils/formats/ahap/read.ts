@@ -24,12 +24,16 @@ import {
 function* readEvent(written: WrittenEvent, report: Report): Job<FileEvent> {
   const given = yield* readEach(written.EventParameters, eventParameterSchema, report, 'skippedParameter');
   const parameters: EventParameters = {};
-  for (const { ParameterID, ParameterValue } of given) parameters[ParameterID] = ParameterValue;
+  for (const { ParameterID, ParameterValue } of given) {
+    if (ParameterID) parameters[ParameterID] = ParameterValue;
+    else report.add('unknownParameter');
+  }
+  if (written.Time === undefined) report.add('noTime');
   if (parameters.intensity === undefined) report.add('noIntensity');
   if (parameters.sharpness === undefined) report.add('noSharpness');
   if (written.strayCurves) report.add('strayCurves');
 
-  const start = report.clamp(written.Time, 0, Infinity);
+  const start = report.clamp(written.Time ?? 0, 0, Infinity);
   const time = round3(start);
   const intensity = report.clamp(parameters.intensity ?? 1);
   const sharpness = report.clamp(parameters.sharpness ?? 0.5);

@@ -32,7 +32,7 @@ export const entrySchema = looseObject(
 export const eventSchema = looseObject(
   {
     EventType: term.pipe(z.enum(['transient', 'continuous', 'audiocontinuous', 'audiocustom'])),
-    Time: looseSeconds.default(0),
+    Time: looseSeconds.optional(),
     EventDuration: looseSeconds.default(0),
     EventParameters: z.union([list, parameterMap]).default([]),
     strayCurves: anything,
@@ -46,11 +46,19 @@ export const eventSchema = looseObject(
   },
 );
 
+const EVENT_PARAMETERS = [
+  'intensity',
+  'sharpness',
+  'attacktime',
+  'decaytime',
+  'releasetime',
+  'sustained',
+] as const;
+
+/** An unknown ID reads as undefined. It is no sign of damage: a file may have one on every event. */
 export const eventParameterSchema = looseObject(
   {
-    ParameterID: term.pipe(
-      z.enum(['intensity', 'sharpness', 'attacktime', 'decaytime', 'releasetime', 'sustained']),
-    ),
+    ParameterID: term.transform(id => EVENT_PARAMETERS.find(known => known === id)),
     ParameterValue: z.union([looseNumber, looseBoolean.transform(Number)]),
   },
   { Value: 'ParameterValue' },
@@ -72,4 +80,4 @@ export const pointSchema = looseObject(
 );
 
 export type WrittenEvent = z.output<typeof eventSchema>;
-export type EventParameters = Partial<Record<z.output<typeof eventParameterSchema>['ParameterID'], number>>;
+export type EventParameters = Partial<Record<(typeof EVENT_PARAMETERS)[number], number>>;

@@ -4,13 +4,14 @@ import { Refusal } from '../../refusal';
 import { countOf } from '../../words';
 
 const events = (count: number): string => countOf(count, 'event');
+const skipped = (what: string): string => `Skipped ${what} with a missing or unusable value.`;
 
 const SENTENCES = {
-  skippedEvent: count => `Skipped ${events(count)} with a missing or unusable value.`,
-  skippedEntry: count => `Skipped ${countOf(count, 'entry', 'entries')} with a missing or unusable value.`,
-  skippedPoint: count => `Skipped ${countOf(count, 'curve point')} with a missing or unusable value.`,
-  skippedParameter: count =>
-    `Skipped ${countOf(count, 'event parameter')} with an unknown name or no usable value.`,
+  skippedEvent: count => skipped(events(count)),
+  skippedEntry: count => skipped(countOf(count, 'entry', 'entries')),
+  skippedPoint: count => skipped(countOf(count, 'curve point')),
+  skippedParameter: count => skipped(countOf(count, 'event parameter')),
+  unknownParameter: count => `Left out ${countOf(count, 'event parameter')} that Thrum doesn't use.`,
   outsideTime: count => `Skipped ${events(count)} outside a pattern's ${MAX_SECONDS} s.`,
   overCount: count => `Skipped ${events(count)} beyond the ${MAX_EVENTS} that a pattern holds.`,
   clamped: count => `Clamped ${countOf(count, 'value')} to the allowed range.`,
@@ -24,6 +25,7 @@ const SENTENCES = {
   audio: count => `Left out ${countOf(count, 'audio event')}.`,
   control: count => `Left out ${countOf(count, 'control')} of something other than intensity or sharpness.`,
   strayCurves: () => 'Left out curves that are not entries of the "Pattern" list, as an iPhone would.',
+  noTime: count => `Gave time 0 to ${events(count)} with none.`,
   noIntensity: count => `Gave intensity 1 to ${events(count)} with none.`,
   noSharpness: count => `Gave sharpness 0.5 to ${events(count)} with none.`,
   approximate: count =>
