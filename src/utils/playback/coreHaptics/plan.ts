@@ -1,3 +1,4 @@
+import { chunks } from '../../chunks';
 import { round3 } from '../../pattern/precision';
 import { intensityPoints, sharpnessPoints } from '../../pattern/shape';
 import type { CurvePoint, HapticEvent } from '../../pattern/types';
@@ -54,12 +55,8 @@ function planEvent({ type, time, duration, intensity, sharpness }: HapticEvent):
 /** Compiles ordered events for Core Haptics. Playback and the Swift export both only translate this. */
 export function planCoreHaptics(events: readonly HapticEvent[], duration: number): CoreHapticsPass {
   const { plain, lanes } = arrangeEvents(events);
-  const layers: Layer[] = [];
-  for (const group of [plain, ...lanes.map(lane => lane.map(mixEvents))]) {
-    for (let first = 0; first < group.length; first += MAX_LAYER_EVENTS) {
-      const part = group.slice(first, first + MAX_LAYER_EVENTS);
-      layers.push({ events: part.map(planEvent), curves: planCurves(part) });
-    }
-  }
+  const layers = [plain, ...lanes.map(lane => lane.map(mixEvents))]
+    .flatMap(group => chunks(group, MAX_LAYER_EVENTS))
+    .map((part): Layer => ({ events: part.map(planEvent), curves: planCurves(part) }));
   return { duration, layers };
 }
