@@ -3,6 +3,7 @@ import { hapticFormat } from './haptic/write';
 import { jsonFormat } from './json/write';
 import { kotlinFormat } from './kotlin';
 import { reactNativeFormat } from './reactNative';
+import { swiftFormat } from './swift';
 import { textFormat } from './text';
 import type { ExportFormat } from './types';
 import { wavFormat } from './wav';
@@ -11,6 +12,7 @@ import { webFormat } from './web';
 
 /** In the order of the Export screen's picker. */
 export const EXPORT_FORMATS: ExportFormat[] = [
+  swiftFormat,
   jsonFormat,
   textFormat,
   ahapFormat,
