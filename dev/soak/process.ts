@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../../src/utils/services/subscription';
 import type { Clock, Ids } from '../../src/utils/services/system';
 import { listeners } from '../listeners';
 import { loggingEngine } from '../loggingEngine';
+import { memoryStorage } from '../memoryStorage';
 
 /** What outlives the app's process. */
 export interface Hardware {
@@ -92,6 +93,7 @@ export class AppProcess {
         },
       },
       appState: { onChange: this.foreground.add },
+      soundStorage: memoryStorage(),
       engine: loggingEngine({ kind: 'none' }, clock),
       feedback: { give: ignore },
       audio: { play: unused, stop: ignore, decode: unused },

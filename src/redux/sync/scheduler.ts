@@ -23,9 +23,10 @@ export function startSync({ listen, dispatch, getState, services }: Runtime): vo
 
   async function attempt(): Promise<PassReport> {
     const { account, folderName, problem } = await cloud.status();
-    if (account !== getState().sync.place?.account) context.skipped.clear();
     const place = { usesFolder: !!cloud.chooseFolder, folderName, account };
-    dispatch(syncChanged({ place }));
+    const isElsewhere = account !== getState().sync.place?.account;
+    if (isElsewhere) context.skipped.clear();
+    dispatch(syncChanged(isElsewhere ? { place, ...stoppedBy(problem) } : { place }));
     if (!account) return stoppedBy(problem ?? 'signed-out');
     return isPaused() ? stoppedBy(null) : runPass(context, isPaused);
   }
@@ -59,6 +60,8 @@ export function startSync({ listen, dispatch, getState, services }: Runtime): vo
   function startAfresh(): void {
     retryMs = FIRST_RETRY_MS;
     request();
+    // The badge reads Syncing until this attempt has had its say.
+    if (getState().sync.place?.account) dispatch(syncChanged({ problem: null }));
   }
 
   records.onChange(() => {

@@ -1,13 +1,12 @@
 import { switchAccount } from '../../utils/sync/account';
 import { settingsChanged } from '../settings/slice';
 import type { AppThunk } from '../types';
-import { retrySync, syncChanged } from './slice';
+import { retrySync } from './slice';
 
 function syncWith(account: string | null | undefined): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage, records }) => {
     if (account) await switchAccount(storage, records, account);
     dispatch(retrySync());
-    dispatch(syncChanged({ problem: null }));
   };
 }
 

@@ -5,7 +5,7 @@ import { FOLDER, idsUnder, PATTERN, SUMMARY, SUMMARY_PAGE } from './keys';
 import { decodePattern } from './patternRecord';
 import { summarize, summaryList, type Summary } from './summary';
 
-/** Keeps a page well under the 2 MB that Android reads as one value. */
+/** Keeps a page under the 2 MB that Android reads as one value. */
 const PAGE_SIZE = 400;
 const REBUILD_BATCH = 50;
 const FEW_LOOSE = 32;

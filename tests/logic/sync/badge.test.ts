@@ -77,6 +77,7 @@ test('retries back off to five minutes; a save waits its turn, and Retry does no
   await phone.clock.advance(1000);
   expect(times).toHaveLength(11);
   phone.dispatch(retrySync());
+  expect(phone.badge().label).toBe('Syncing');
   await phone.clock.advance(1000);
   expect(times).toHaveLength(12);
 });
