@@ -18,3 +18,8 @@ export function parseTypedNumber(text: string): number | null {
   const plain = text.trim().replace(',', '.').replace('−', '-');
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
 }
+
+/** "1.13 s · 6 events". */
+export function sizeLabel(seconds: number, eventCount: number): string {
+  return `${secondsLabel(seconds)} · ${countOf(eventCount, 'event')}`;
+}

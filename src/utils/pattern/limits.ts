@@ -5,6 +5,7 @@ export const MIN_DURATION = 0.01;
 export const MAX_ENVELOPE_STAGE = 5;
 export const MAX_NAME = 60;
 export const MAX_FOLDER_NAME = 40;
+export const MAX_COMPARED = 4;
 
 /** How long a transient is drawn, and waited for at the end of playback. */
 export const TRANSIENT_SECONDS = 0.03;

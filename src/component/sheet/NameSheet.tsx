@@ -1,0 +1,57 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { cleanName, nameProblem } from '../../utils/pattern/names';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/TextField';
+import { useBusy } from '../ui/useBusy';
+import { SheetPage } from './SheetPage';
+import { useSheets, useTypedTextGuard } from './sheets';
+
+interface Props {
+  title: string;
+  action: string;
+  limit: number;
+  initial?: string;
+  placeholder?: string;
+  /** Null means that it failed, and keeps the sheet and its text. */
+  onSubmit(name: string): Promise<unknown>;
+}
+
+export function NameSheet({
+  title,
+  action,
+  limit,
+  initial = '',
+  placeholder,
+  onSubmit,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const { close } = useSheets();
+  const [text, setText] = useState(initial);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const problem = nameProblem(text, limit);
+  useTypedTextGuard(text.trim() !== '' && text !== initial);
+
+  const [isBusy, submit] = useBusy(async () => {
+    setWasSubmitted(true);
+    if (!problem && (await onSubmit(cleanName(text, limit))) !== null) close();
+  });
+
+  return (
+    <SheetPage
+      title={title}
+      footer={<Button label={action} kind="primary" disabled={isBusy} onPress={submit} />}
+    >
+      <TextField
+        label="Name"
+        value={text}
+        placeholder={placeholder}
+        problem={wasSubmitted || text.trim() ? problem : null}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        autoFocus
+        selectTextOnFocus={text === initial && initial !== ''}
+      />
+      {children}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,60 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import type { Tempo } from '../../utils/pattern/types';
+import { backdropPath, type Backdrop } from '../../utils/timeline/backdropPath';
+import { units, type Frame } from '../../utils/timeline/frame';
+import { gridPath, rulerSteps, stepFor } from '../../utils/timeline/ruler';
+import { xOf } from '../../utils/timeline/viewport';
+import { useTheme } from '../theme/ThemeProvider';
+import type { Camera } from './camera';
+import { LivePath, PathLayer } from './LivePath';
+import { RulerLabels } from './RulerLabels';
+
+interface Props {
+  camera: Camera;
+  frame: Frame;
+  /** What lies after this time is shaded, as it does not play. */
+  end: number;
+  tempo?: Tempo;
+  backdrop?: Backdrop;
+}
+
+/** All that lies behind the events: the ruler, its lines and a sound's outline. */
+export const Grid = memo(function Grid({ camera, frame, end, tempo, backdrop }: Props): ReactNode {
+  const theme = useTheme();
+  const { start, scale } = camera;
+  const steps = useMemo(() => rulerSteps(tempo), [tempo]);
+  const paths = useDerivedValue(() => {
+    const view = { start: start.get(), scale: scale.get() };
+    const { major, minor } = stepFor(steps, view.scale);
+    const endX = Math.max(0, xOf(end, view));
+    return {
+      minor: gridPath(minor, view, frame.width, frame.rulerBottom + 6, frame.floor),
+      major: gridPath(major, view, frame.width, frame.rulerTop + 8, frame.floor),
+      sound: backdrop ? backdropPath(backdrop, view, frame) : '',
+      beyond:
+        endX < frame.width
+          ? `M${units(endX)} ${units(frame.rulerTop)}H${units(frame.width)}V${units(frame.height)}H${units(endX)}z`
+          : '',
+    };
+  });
+  return (
+    <>
+      <PathLayer width={frame.width} height={frame.height}>
+        <LivePath paths={paths} part="minor" stroke={theme.raised} strokeWidth={units(1)} />
+        <LivePath paths={paths} part="major" stroke={theme.line} strokeWidth={units(1)} />
+        {backdrop && (
+          <LivePath
+            paths={paths}
+            part="sound"
+            fill={theme.secondary}
+            fillOpacity={0.25}
+            testID="sound-outline"
+          />
+        )}
+        <LivePath paths={paths} part="beyond" fill={theme.background} fillOpacity={0.7} />
+      </PathLayer>
+      <RulerLabels camera={camera} frame={frame} steps={steps} tempo={tempo} />
+    </>
+  );
+});

@@ -1,0 +1,69 @@
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { round3 } from '../../utils/pattern/precision';
+import type { Tempo } from '../../utils/pattern/types';
+import type { Frame } from '../../utils/timeline/frame';
+import { rulerLabel, stepFor, type RulerStep } from '../../utils/timeline/ruler';
+import { timeAt, xOf } from '../../utils/timeline/viewport';
+import { layout } from '../theme/layout';
+import { Text } from '../ui/Text';
+import type { Camera } from './camera';
+
+interface LabelProps {
+  camera: Camera;
+  time: number;
+  text: string;
+}
+
+const Label = memo(function Label({ camera: { start, scale }, time, text }: LabelProps): ReactNode {
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: xOf(time, { start: start.get(), scale: scale.get() }) }],
+  }));
+  return (
+    <Animated.View style={[styles.label, placed]}>
+      <Text variant="tick" color="secondary" maxFontSizeMultiplier={1.2}>
+        {text}
+      </Text>
+    </Animated.View>
+  );
+});
+
+interface Props {
+  camera: Camera;
+  frame: Frame;
+  steps: RulerStep[];
+  tempo?: Tempo;
+}
+
+/** Labels move on the UI thread, and render only when one enters or leaves the view. */
+export function RulerLabels({ camera, frame, steps, tempo }: Props): ReactNode {
+  const { start, scale } = camera;
+  const [{ major, first, last }, setVisible] = useState({ major: 1, first: 0, last: -1 });
+  useAnimatedReaction(
+    () => {
+      const view = { start: start.get(), scale: scale.get() };
+      const step = stepFor(steps, view.scale).major;
+      return {
+        major: step,
+        first: Math.max(0, Math.floor(timeAt(0, view) / step)),
+        last: Math.floor(timeAt(frame.width, view) / step),
+      };
+    },
+    (now, before) => {
+      if (now.major !== before?.major || now.first !== before.first || now.last !== before.last)
+        scheduleOnRN(setVisible, now);
+    },
+  );
+  return (
+    <View style={[layout.overlay, { top: frame.rulerTop }]} aria-hidden testID="ruler">
+      {Array.from({ length: last - first + 1 }, (_, i) => first + i).map(index => {
+        const time = round3(index * major);
+        return <Label key={time} camera={camera} time={time} text={rulerLabel(index, major, tempo)} />;
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ label: { position: 'absolute', top: 5, left: 0, paddingLeft: 4 } });

@@ -1,0 +1,141 @@
+import { useEffect, useMemo, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, useSimultaneousGestures } from 'react-native-gesture-handler';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Adjustment } from '../../utils/editing/adjust';
+import type { Arrangement } from '../../utils/editing/edits';
+import { MAX_SECONDS } from '../../utils/pattern/limits';
+import { loopLength, playLength } from '../../utils/pattern/measure';
+import { clamp, snapTo } from '../../utils/pattern/precision';
+import type { Tempo } from '../../utils/pattern/types';
+import type { Transport } from '../../utils/playback/transport';
+import type { Backdrop } from '../../utils/timeline/backdropPath';
+import { frameOf } from '../../utils/timeline/frame';
+import { selectionAfterTap } from '../../utils/timeline/tap';
+import { layout } from '../theme/layout';
+import { useTheme } from '../theme/ThemeProvider';
+import type { Size } from '../ui/useSize';
+import { usePlayhead } from '../waveform/usePlayhead';
+import { useCamera } from './camera';
+import { EventLayer } from './EventLayer';
+import { Grid } from './Grid';
+import { LiveWaveform } from './LiveWaveform';
+import { Playhead } from './Playhead';
+import type { Scratch } from './scratch';
+import { SelectionBox, type Corners } from './SelectionBox';
+import { useFraming, type Framing } from './useFraming';
+import { useTimelineDrag } from './useTimelineDrag';
+import { useTouch } from './useTouch';
+import { usePinchZoom, wheelProps } from './zoom';
+
+interface Props extends Arrangement, Size {
+  ref?: Ref<Framing>;
+  scratch: Scratch;
+  tempo?: Tempo;
+  backdrop?: Backdrop;
+  transport: Transport | null;
+  /** Where the playhead stands while nothing plays. */
+  restTime: number;
+  grid: number;
+  /** Taps add to the selection, and a drag from empty space draws a box. */
+  isSelecting: boolean;
+  onAdd(time: number): void;
+  onAdjust(ids: string[], adjustment: Adjustment): void;
+  onSelect(ids: string[]): void;
+  onSeek(time: number): void;
+}
+
+const LEAST_VIEW_SECONDS = 1.2;
+/** A little of what lies past the limit shows, so that the limit can be seen. */
+const AXIS_SECONDS = MAX_SECONDS + 0.25;
+
+/** The waveform, ruler and events on one time axis. */
+export function Timeline({
+  ref,
+  width,
+  height,
+  events,
+  selection,
+  tempo,
+  backdrop,
+  transport,
+  restTime,
+  onAdd,
+  ...editing
+}: Props): ReactNode {
+  const { scratch, grid, isSelecting, onSelect, onSeek } = editing;
+  const { stored } = scratch;
+  const frame = useMemo(() => frameOf(width, height), [width, height]);
+  const loopEnd = tempo ? loopLength({ events, tempo }) : 0;
+  const wholeSeconds = Math.max(LEAST_VIEW_SECONDS, playLength(events), loopEnd, backdrop?.seconds ?? 0);
+  const camera = useCamera(width, AXIS_SECONDS, wholeSeconds);
+  const playhead = usePlayhead(transport, restTime);
+  const corners = useSharedValue<Corners>(null);
+  const lastTap = useSharedValue({ x: -width, y: 0 });
+
+  const [touch, tap] = useTouch(camera, ({ x, y, time }) => {
+    'worklet';
+    const snapped = Math.max(0, snapTo(time, grid));
+    if (y < frame.rulerBottom) return scheduleOnRN(onSeek, clamp(snapped, 0, MAX_SECONDS));
+    const ids = selectionAfterTap(
+      { x, y },
+      lastTap.get(),
+      { ...stored.get(), view: camera.view(), frame },
+      isSelecting,
+    );
+    lastTap.set({ x, y });
+    if (ids) scheduleOnRN(onSelect, ids);
+    else scheduleOnRN(onAdd, snapped);
+  });
+  const drag = useTimelineDrag({ ...editing, touch, camera, frame, playhead, corners });
+  const gesture = useSimultaneousGestures(tap, drag, usePinchZoom(camera, touch));
+
+  // The view follows playback until the user touches it.
+  const isPlaying = useSharedValue(false);
+  const isFollowing = useSharedValue(false);
+  const hasTransport = transport !== null;
+  useEffect(
+    () => [isPlaying, isFollowing].forEach(flag => flag.set(hasTransport)),
+    [hasTransport, isPlaying, isFollowing],
+  );
+  useAnimatedReaction(
+    () => touch.get(),
+    (now, before) => {
+      if (before && now !== before) isFollowing.set(false);
+    },
+  );
+  const fitKey = [tempo?.bpm, tempo?.beatsPerBar, backdrop?.seconds].join();
+  useFraming(ref, { camera, events, selection, wholeSeconds, fitKey, playhead, isFollowing });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        role="group"
+        aria-label="Timeline"
+        collapsable={false}
+        style={{ width, height, overflow: 'hidden' }}
+        {...wheelProps(camera)}
+      >
+        <View style={[layout.overlay, { top: frame.rulerTop, backgroundColor: useTheme().card }]} />
+        <LiveWaveform
+          scratch={scratch}
+          camera={camera}
+          frame={frame}
+          playhead={playhead}
+          isPlaying={isPlaying}
+        />
+        <Grid
+          camera={camera}
+          frame={frame}
+          tempo={tempo}
+          backdrop={backdrop}
+          end={tempo?.loopBars ? Math.min(loopEnd, MAX_SECONDS) : MAX_SECONDS}
+        />
+        <EventLayer scratch={scratch} camera={camera} frame={frame} />
+        {isSelecting && <SelectionBox corners={corners} frame={frame} />}
+        <Playhead camera={camera} frame={frame} time={playhead} />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import { lastStart, pin, scaleToFit, type Axis, type Viewport } from '../../utils/timeline/viewport';
+
+/** A time axis that scrolls and zooms. Its functions are worklets. */
+export interface Camera {
+  axis: Axis;
+  start: SharedValue<number>;
+  scale: SharedValue<number>;
+  view(): Viewport;
+  /** Shows `time` at `x`, at this scale. */
+  show(time: number, x: number, scale: number): void;
+  fling(velocityX: number): void;
+  /** True if it was still moving. */
+  halt(): boolean;
+}
+
+// A fling creeps on for a while after it looks still, and a tap then is meant as a tap.
+const STILL_SPEED = 50;
+const VISIBLE_FLING_MS = 900;
+
+export function useCamera(width: number, seconds: number, firstSeconds: number): Camera {
+  const start = useSharedValue(0);
+  const scale = useSharedValue(scaleToFit(firstSeconds, { width, seconds }));
+  const flung = useSharedValue({ at: 0, speed: 0 });
+
+  return useMemo(() => {
+    const axis = { width, seconds };
+    const view = (): Viewport => {
+      'worklet';
+      return { start: start.get(), scale: scale.get() };
+    };
+    const show = (time: number, x: number, wanted: number): void => {
+      'worklet';
+      const next = pin(time, x, wanted, axis);
+      start.set(next.start);
+      scale.set(next.scale);
+    };
+    const fling = (velocityX: number): void => {
+      'worklet';
+      flung.set({ at: Date.now(), speed: Math.abs(velocityX) });
+      const limits: [number, number] = [0, lastStart(scale.get(), axis)];
+      const decay = { velocity: -velocityX, velocityFactor: 1 / scale.get(), clamp: limits };
+      start.set(withDecay(decay, () => flung.set({ at: 0, speed: 0 })));
+    };
+    const halt = (): boolean => {
+      'worklet';
+      const { at, speed } = flung.get();
+      cancelAnimation(start);
+      flung.set({ at: 0, speed: 0 });
+      return speed > STILL_SPEED && Date.now() - at < VISIBLE_FLING_MS;
+    };
+    return { axis, start, scale, view, show, fling, halt };
+  }, [width, seconds, start, scale, flung]);
+}

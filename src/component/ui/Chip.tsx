@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { radius, space, TARGET } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { useControlFill } from './Surface';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  /** Where several chips share a label. */
+  spokenLabel?: string;
+  onPress(): void;
+  icon?: IconName;
+  /** Makes it one of several choices. */
+  isChosen?: boolean;
+  disabled?: boolean;
+}
+
+export function Chip({ label, spokenLabel = label, icon, isChosen, ...props }: Props): ReactNode {
+  const theme = useTheme();
+  const fill = useControlFill();
+  const ink = isChosen ? 'background' : 'text';
+  return (
+    <Touchable
+      label={spokenLabel}
+      role={isChosen === undefined ? 'button' : 'radio'}
+      aria-checked={isChosen}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.pill, { backgroundColor: isChosen ? theme.text : fill }]}>
+        {icon && <Icon name={icon} size={16} color={ink} />}
+        <Text color={ink} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: 260, justifyContent: 'center' },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+  },
+  label: { flexShrink: 1, fontSize: 14 },
+});

@@ -1,0 +1,59 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../utils/pattern/precision';
+import type { SliderRange } from '../../utils/sliderRange';
+import { space } from '../theme/tokens';
+import { NumberField } from './NumberField';
+import { commitEntry } from './pendingEntry';
+import { Slider } from './Slider';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: number;
+  range: SliderRange;
+  isSharpness?: boolean;
+  /** A worklet, called on the UI thread with each value of a drag. */
+  preview?: (value: number) => void;
+  /** Once per drag or entry, always in range. */
+  onChange(value: number): void;
+}
+
+/** Shows up to three decimals where the range's usual number would hide part of the value. */
+function spell(value: number, decimals: number): string {
+  const usual = value.toFixed(decimals);
+  return Number(usual) === value ? usual : String(Number(value.toFixed(3)));
+}
+
+/** A number that can be slid or typed. */
+export function SliderRow({ onChange, ...slider }: Props): ReactNode {
+  const { label, value, range } = slider;
+  const [sliding, setSliding] = useState<number | null>(null);
+  const onCommit = useCallback(
+    (next: number) => {
+      commitEntry();
+      setSliding(null);
+      onChange(clamp(next, range.min, range.max));
+    },
+    [onChange, range.min, range.max],
+  );
+  return (
+    <View style={styles.row}>
+      <Text color="secondary" maxFontSizeMultiplier={1.4} aria-hidden style={styles.label}>
+        {label}
+      </Text>
+      <Slider {...slider} onSlide={setSliding} onCommit={onCommit} />
+      <NumberField
+        label={label}
+        canBeNegative={range.min < 0}
+        text={spell(sliding ?? value, range.decimals)}
+        onCommit={onCommit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 2 },
+  label: { minWidth: 78 },
+});

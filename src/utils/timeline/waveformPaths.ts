@@ -1,0 +1,26 @@
+import type { Samples } from '../pattern/sampling';
+import { pathPerTint, tintOf } from './tints';
+
+/** A waveform is drawn this many units a column, and this far above and below 0. */
+export const COLUMN = 10;
+export const AMPLITUDE = 100;
+
+const PULSE_COLUMNS = 7;
+
+/** Vertical strokes, a path per tint. Columns near `pulse` swell. */
+export function waveformPaths(
+  { intensity, sharpness }: Samples,
+  offset: number,
+  pulse: number | null,
+): string[] {
+  'worklet';
+  const paths = pathPerTint();
+  const left = Math.round((offset + 0.5) * COLUMN);
+  for (let i = 0; i < intensity.length; i++) {
+    if (intensity[i] === 0) continue;
+    const swell = pulse === null ? 0 : Math.max(0, 1 - Math.abs(i - pulse) / PULSE_COLUMNS);
+    const reach = Math.max(3, Math.round(intensity[i] * AMPLITUDE * (1 + 0.25 * swell)));
+    paths[tintOf(sharpness[i])] += `M${left + i * COLUMN} -${reach}V${reach}`;
+  }
+  return paths;
+}
