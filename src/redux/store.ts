@@ -3,10 +3,14 @@ import type { Services } from '../utils/services';
 import { createRecords } from '../utils/storage/records';
 import { crashed } from './diagnostics/actions';
 import { startDiagnostics } from './diagnostics/reporting';
+import { startImporting } from './importing/thunks';
 import { startLibrary } from './library/loading';
+import { startPlayback } from './playback/listeners';
+import { startRecording } from './recording/thunks';
 import { rootReducer } from './reducer';
 import { startSaving } from './saving/autosave';
 import { startSettings } from './settings/persistence';
+import { startKeepingSounds } from './sound/keeping';
 import { startSync } from './sync/scheduler';
 import type { AppDispatch, Extra, RootState, Runtime } from './types';
 
@@ -36,6 +40,17 @@ export function createStore(services: Services): AppStore {
     getState: store.getState,
     services: extra,
   };
-  for (const start of [startSettings, startLibrary, startSaving, startSync, startDiagnostics]) start(runtime);
+  for (const start of [
+    startSettings,
+    startLibrary,
+    startSaving,
+    startSync,
+    startDiagnostics,
+    startPlayback,
+    startRecording,
+    startKeepingSounds,
+    startImporting,
+  ])
+    start(runtime);
   return store;
 }

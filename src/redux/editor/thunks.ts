@@ -1,0 +1,86 @@
+import { shallowEqual } from 'react-redux';
+import { addEvent, sameEvents, type Edit } from '../../utils/editing/edits';
+import { paste } from '../../utils/editing/groupEdits';
+import { repairTempo } from '../../utils/pattern/tempo';
+import type { EventType, Tempo } from '../../utils/pattern/types';
+import { Refusal } from '../../utils/refusal';
+import { countOf } from '../../utils/words';
+import { noticeShown, problemShown } from '../messages/slice';
+import { feel, giveFeedback } from '../playback/thunks';
+import type { AppThunk } from '../types';
+import { selectEvents, selectSelectedEvents, selectTempo } from './selectors';
+import { edited, eventsCopied, selected } from './slice';
+
+/** Applies an edit as one undo step, or as none if it changes nothing. False if it was refused. */
+export function applyEdit(edit: Edit): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const { pattern, selection } = getState().editor;
+    if (!pattern) return false;
+    try {
+      const after = edit({ events: pattern.events, selection });
+      dispatch(
+        sameEvents(after.events, pattern.events)
+          ? selected(after.selection)
+          : edited({ ...after, tempo: pattern.tempo }),
+      );
+      return true;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      dispatch(problemShown(error.message));
+      dispatch(giveFeedback('refuse'));
+      return false;
+    }
+  };
+}
+
+/** Applies an edit to one event, and lets that event be felt. */
+export function applyAndFeel(edit: Edit): AppThunk {
+  return (dispatch, getState) => {
+    if (dispatch(applyEdit(edit)))
+      dispatch(feel(selectSelectedEvents(getState()).map(event => ({ ...event, time: 0 }))));
+  };
+}
+
+/** Changes the tempo, or takes it away with null. */
+export function changeTempo(change: Partial<Tempo> | null): AppThunk {
+  return (dispatch, getState) => {
+    const before = selectTempo(getState());
+    const tempo = change ? repairTempo({ ...before, ...change }) : undefined;
+    if (!shallowEqual(tempo, before))
+      dispatch(edited({ events: selectEvents(getState()), selection: getState().editor.selection, tempo }));
+  };
+}
+
+export function selectAll(): AppThunk {
+  return (dispatch, getState) => void dispatch(selected(selectEvents(getState()).map(event => event.id)));
+}
+
+/** Selects the next event (1) or the previous one (−1), going round at the ends. */
+export function selectNeighbour(direction: 1 | -1): AppThunk {
+  return (dispatch, getState) => {
+    const events = selectEvents(getState());
+    const index = events.indexOf(selectSelectedEvents(getState())[0]);
+    const next =
+      direction === 1 ? (events[index + 1] ?? events[0]) : (events[index - 1] ?? events[events.length - 1]);
+    if (next) dispatch(selected([next.id]));
+  };
+}
+
+export function copySelected(): AppThunk {
+  return (dispatch, getState) => {
+    const events = selectSelectedEvents(getState());
+    dispatch(eventsCopied(events));
+    dispatch(noticeShown(`Copied ${countOf(events.length, 'event')}`));
+  };
+}
+
+export function pasteAtPlayhead(): AppThunk {
+  return (dispatch, getState) => {
+    const { copied, playhead } = getState().editor;
+    dispatch(applyEdit(paste(copied, playhead)));
+  };
+}
+
+export function addAtPlayhead(type: EventType): AppThunk {
+  return (dispatch, getState) => dispatch(applyAndFeel(addEvent(type, getState().editor.playhead)));
+}

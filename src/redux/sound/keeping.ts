@@ -1,0 +1,46 @@
+import { decodeSound, encodeSound } from '../../utils/audio/excerpt';
+import { soundOutline } from '../../utils/audio/outline';
+import { soundSeconds } from '../../utils/audio/sound';
+import { runJob } from '../../utils/job';
+import type { Sound } from '../../utils/services/audio';
+import { editorOpened } from '../editor/slice';
+import { problemShown } from '../messages/slice';
+import type { AppThunk, Runtime } from '../types';
+import { soundLoaded } from './slice';
+
+const OUTLINE_COLUMNS_PER_SECOND = 200;
+
+/** Keeps a pattern's sound on this device. It is never synced or backed up: the user has the file. */
+export function keepSound(patternId: string, sound: Sound): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { soundStorage }) => {
+    try {
+      await soundStorage.setMany({ [patternId]: (await runJob(encodeSound(sound))) ?? '' });
+    } catch {
+      dispatch(problemShown("The pattern is saved, but its sound couldn't be kept with it."));
+    }
+  };
+}
+
+export function startKeepingSounds({
+  listen,
+  dispatch,
+  getState,
+  services: { soundStorage, records },
+}: Runtime): void {
+  listen({
+    actionCreator: editorOpened,
+    async effect({ payload: { id } }) {
+      const text = (await soundStorage.getMany([id]).catch(() => null))?.[id];
+      const sound = text && (await runJob(decodeSound(text)));
+      if (!sound || getState().editor.pattern?.id !== id) return;
+      const seconds = soundSeconds(sound);
+      const levels = Array.from(soundOutline(sound, Math.ceil(seconds * OUTLINE_COLUMNS_PER_SECOND)));
+      dispatch(soundLoaded({ sound, backdrop: { levels, seconds } }));
+    },
+  });
+
+  records.onChange(({ summaries }, changed) => {
+    const deleted = summaries.filter(summary => summary.deletedAt && changed.has(summary.id));
+    if (deleted.length > 0) soundStorage.removeMany(deleted.map(summary => summary.id)).catch(() => {});
+  });
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { NameSheet } from '../../component/sheet/NameSheet';
+import { useSheets } from '../../component/sheet/sheets';
+import { layout } from '../../component/theme/layout';
+import { Chip } from '../../component/ui/Chip';
+import { Choices } from '../../component/ui/Choices';
+import { Text } from '../../component/ui/Text';
+import { TextField } from '../../component/ui/TextField';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { pickAndImport } from '../../redux/importing/thunks';
+import { createFolder } from '../../redux/library/folders';
+import { addPatterns } from '../../redux/library/patterns';
+import { attempt } from '../../redux/messages/attempt';
+import { MAX_FOLDER_NAME, MAX_NAME } from '../../utils/pattern/limits';
+import { nameProblem } from '../../utils/pattern/names';
+import { useAppNavigation } from '../routes';
+import { useOpenPattern } from '../shared/useOpenPattern';
+
+const NEW_FOLDER = 'new';
+
+export function NewPatternSheet({ initialFolderId }: { initialFolderId: string | null }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const sheets = useSheets();
+  const open = useOpenPattern();
+  const folders = useAppSelector(state => state.library.folders);
+  const [choice, setChoice] = useState(initialFolderId);
+  const [folderName, setFolderName] = useState('');
+  const [folderProblem, setFolderProblem] = useState<string | null>(null);
+  const existingFolderId = choice === NEW_FOLDER ? null : choice;
+
+  async function create(name: string): Promise<void | null> {
+    const problem = choice === NEW_FOLDER ? nameProblem(folderName, MAX_FOLDER_NAME) : null;
+    setFolderProblem(problem);
+    if (problem) return null;
+    const folderId = choice === NEW_FOLDER ? await dispatch(createFolder(folderName)) : choice;
+    // If the pattern then fails to save, trying again must not make the folder twice.
+    setChoice(folderId);
+    const [id] = await dispatch(addPatterns([{ name, events: [] }], folderId));
+    await open(id);
+  }
+
+  function browseStarters(): void {
+    sheets.close();
+    navigation.navigate('Starters', { folderId: existingFolderId });
+  }
+
+  const choices = [
+    { value: null, label: 'No folder' },
+    ...folders.map(({ id, name }) => ({ value: id, label: name })),
+    { value: NEW_FOLDER, label: 'New folder' },
+  ];
+  return (
+    <NameSheet
+      title="New pattern"
+      action="Create"
+      limit={MAX_NAME}
+      placeholder="Payment success"
+      onSubmit={name =>
+        dispatch(
+          attempt(
+            () => create(name),
+            "Couldn't create the pattern. Check that there is free space, and try again.",
+          ),
+        )
+      }
+    >
+      <View>
+        <Text variant="caption">Folder</Text>
+        <Choices label="Folder" choices={choices} value={choice} onChange={setChoice} />
+      </View>
+      {choice === NEW_FOLDER && (
+        <TextField
+          label="Folder name"
+          value={folderName}
+          problem={folderProblem}
+          onChangeText={setFolderName}
+          autoFocus
+        />
+      )}
+      <View>
+        <Text variant="caption">Or begin with</Text>
+        <View style={layout.chips}>
+          <Chip label="Starters" icon="Sparkles" onPress={browseStarters} />
+          <Chip
+            label="Sound or MIDI"
+            icon="Music"
+            onPress={() => dispatch(pickAndImport(existingFolderId))}
+          />
+        </View>
+      </View>
+    </NameSheet>
+  );
+}
