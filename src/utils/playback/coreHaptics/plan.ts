@@ -1,12 +1,12 @@
 import { chunks } from '../../chunks';
 import { round3 } from '../../pattern/precision';
 import { intensityPoints, sharpnessPoints } from '../../pattern/shape';
-import type { CurvePoint, HapticEvent } from '../../pattern/types';
+import type { HapticEvent } from '../../pattern/types';
 import { arrangeEvents } from './arrange';
+import { chainCurve } from './chain';
 import { mixEvents } from './mix';
 import type { CoreHapticsPass, Layer, PlannedCurve, PlannedEvent } from './types';
 
-const MAX_CURVE_POINTS = 16;
 /** Longer patterns are reported to lose events. Apple publishes no limit, so this is a precaution. */
 const MAX_LAYER_EVENTS = 128;
 
@@ -14,23 +14,6 @@ const CONTROLS = [
   { parameter: 'intensity', neutral: 1, pointsOf: intensityPoints },
   { parameter: 'sharpness', neutral: 0, pointsOf: sharpnessPoints },
 ] as const;
-
-/** Any number of points as curves end to end, each starting on the last point of the one before. */
-function chain(parameter: PlannedCurve['parameter'], start: number, points: CurvePoint[]): PlannedCurve[] {
-  if (points.length <= MAX_CURVE_POINTS) return [{ parameter, time: start, points }];
-  const curves: PlannedCurve[] = [];
-  for (let first = 0; first < points.length - 1; first += MAX_CURVE_POINTS - 1) {
-    const offset = points[first].time;
-    curves.push({
-      parameter,
-      time: round3(start + offset),
-      points: points
-        .slice(first, first + MAX_CURVE_POINTS)
-        .map(({ time, value }) => ({ time: round3(time - offset), value })),
-    });
-  }
-  return curves;
-}
 
 function planCurves(events: HapticEvent[]): PlannedCurve[] {
   const curves: PlannedCurve[] = [];
@@ -41,7 +24,7 @@ function planCurves(events: HapticEvent[]): PlannedCurve[] {
       if (!own && held === neutral) continue;
       // A control keeps its last value, so an event with no curve of its own needs it set back.
       const points = own ?? [0, event.duration].map(time => ({ time, value: neutral }));
-      curves.push(...chain(parameter, event.time, points));
+      for (const link of chainCurve(event.time, points, round3)) curves.push({ parameter, ...link });
       held = points[points.length - 1].value;
     }
   }
