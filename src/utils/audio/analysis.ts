@@ -50,7 +50,8 @@ export function* analyseSound(sound: Sound): Job<Analysis> {
   const spectrum = yield* stage(spectrumOf(sound.samples), 0, 0.8);
   const onsets = yield* stage(findOnsets(sound.samples, spectrum), 0.8, 0.97);
   const body = yield* stage(followBody(spectrum, soundSeconds(sound)), 0.97, 1);
-  const loudest = onsets.reduce((most, onset) => Math.max(most, onset.power), 0);
+  // The loudest hit is at full strength, unless the rest of the sound dwarfs it.
+  const loudest = onsets.reduce((most, onset) => Math.max(most, onset.power), peakOf(spectrum.powers) / 2);
   const taps = onsets.map(({ time, clarity, power, brightness }) => ({
     time,
     clarity,

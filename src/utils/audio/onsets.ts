@@ -1,4 +1,5 @@
 import type { Job } from '../job';
+import { clamp } from '../pattern/precision';
 import { attackTime } from './attackTime';
 import { brightnessOf, ceilingOf, powerOf, riseOver, type Frame } from './bands';
 import { peakOf } from './sound';
@@ -21,6 +22,7 @@ export const MIN_CLARITY = 0.4;
 const MEMORY = 5;
 const PEAK_REACH = 3;
 const SURROUNDINGS = 50;
+const OPENING = 100;
 /** A frame this far from an edge in the sound no longer hears it. */
 const CLEAR = 2;
 
@@ -34,12 +36,14 @@ const LEAST_STEADY_FLUX = 0.5;
 /** A band that drops 13 dB at once has been cut off. */
 const CUT_RATIO = 20;
 
-function quantile(values: Float32Array, part: number): number {
-  return values.slice().sort()[Math.floor((values.length - 1) * part)];
-}
-
 function around(values: Float32Array, t: number, reach: number): Float32Array {
   return values.subarray(Math.max(0, t - reach), t + reach + 1);
+}
+
+/** A little above the median, so that the hits themselves don't count. */
+function usualFlux(flux: Float32Array, t: number): number {
+  const ordered = around(flux, t, SURROUNDINGS).slice().sort();
+  return ordered[Math.floor((ordered.length - 1) * 0.6)];
 }
 
 function isPeak(flux: Float32Array, t: number): boolean {
@@ -54,11 +58,13 @@ function isSteady(powers: Float32Array, t: number): boolean {
   return peaks.length > 1 && Math.max(...peaks) < STEADY_RATIO * Math.min(...peaks);
 }
 
-/** What lasts through the first second is taken to have sounded before it, so a hiss starts with no hit. */
+/** What lasts through the opening is taken to have sounded before it, so a hiss starts with no hit. */
 function backgroundOf(frames: readonly Frame[]): Frame {
-  const second = new Float32Array(1 / FRAME_SECONDS);
-  const overTime = (band: number): Float32Array => second.map((_, t) => frames[t]?.[band] ?? 0);
-  return frames[0].map((_, band) => quantile(overTime(band), 0.5));
+  const end = clamp(frames.length - CLEAR, SURROUNDINGS, OPENING);
+  const ceilings: Frame[] = [];
+  for (let t = CLEAR + 2 * MEMORY; t <= end; t += 2 * MEMORY)
+    ceilings.push(ceilingOf(frames.slice(t - 2 * MEMORY, t)));
+  return ceilings.reduce((least, ceiling) => least.map((power, band) => Math.min(power, ceiling[band])));
 }
 
 /** Finds hits as peaks of spectral flux that stand clear of the flux around them. */
@@ -93,7 +99,7 @@ export function* findOnsets(samples: Float32Array, { frames, powers }: Spectrum)
         : flux[t];
 
     const least = isSteady(powers, t) ? LEAST_STEADY_FLUX : LEAST_FLUX;
-    const clarity = rise / (least + FLUX_OVER_USUAL * quantile(around(flux, t, SURROUNDINGS), 0.6));
+    const clarity = rise / (least + FLUX_OVER_USUAL * usualFlux(flux, t));
     if (clarity >= MIN_CLARITY && power > floor) {
       onsets.push({
         time: attackTime(samples, t * FRAME_SECONDS),

@@ -25,15 +25,15 @@ interface Chunk {
 
 const damaged = (cause: string): Refusal => new Refusal(`This WAV file is damaged: ${cause}.`);
 
-/** Each reads a sample as −1 to 1. */
+/** By encoding and bytes in a sample. */
 function sampleReaders(view: DataView, little: boolean): Record<string, SampleReader | undefined> {
   const [upper, lowest] = little ? [1, 0] : [0, 2];
   const finite = (sample: number): number => (sample > -1e10 && sample < 1e10 ? sample : 0);
   return {
-    [`${PCM}:1`]: at => (view.getUint8(at) - 128) / 128,
-    [`${PCM}:2`]: at => view.getInt16(at, little) / 0x8000,
-    [`${PCM}:3`]: at => (view.getInt16(at + upper, little) * 256 + view.getUint8(at + lowest)) / 0x800000,
-    [`${PCM}:4`]: at => view.getInt32(at, little) / 0x80000000,
+    [`${PCM}:1`]: at => view.getUint8(at) - 128,
+    [`${PCM}:2`]: at => view.getInt16(at, little),
+    [`${PCM}:3`]: at => view.getInt16(at + upper, little) * 256 + view.getUint8(at + lowest),
+    [`${PCM}:4`]: at => view.getInt32(at, little),
     [`${FLOAT}:4`]: at => finite(view.getFloat32(at, little)),
     [`${FLOAT}:8`]: at => finite(view.getFloat64(at, little)),
   };
@@ -86,13 +86,15 @@ export function readWav(bytes: Uint8Array): Recording | null {
   const sampleAt = sampleReaders(view, little)[`${encoding}:${sampleBytes}`];
   if (!sampleAt || field(14) > sampleBytes * 8) throw damaged('its sample size makes no sense');
 
+  const fullScale = encoding === FLOAT ? 1 : 2 ** (8 * sampleBytes - 1);
   const channels = Array.from(
     { length: channelCount },
     (_, channel): Channel =>
       (out, from, stride, gain) => {
         const step = stride * frameBytes;
+        const scale = gain / fullScale;
         let at = data.start + from * frameBytes + channel * sampleBytes;
-        for (let i = 0, end = out.length; i < end; i++, at += step) out[i] += sampleAt(at) * gain;
+        for (let i = 0, end = out.length; i < end; i++, at += step) out[i] += sampleAt(at) * scale;
       },
   );
   return mixChannels(channels, Math.floor(data.size / frameBytes), sampleRate);

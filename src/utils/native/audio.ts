@@ -1,4 +1,5 @@
-import { AudioContext, AudioManager, decodeAudioData } from 'react-native-audio-api';
+import { AudioContext, AudioManager, decodeAudioData, getAudioDuration } from 'react-native-audio-api';
+import { refuseIfTooLongToDecode } from '../audio/openSound';
 import { webAudioService } from '../audio/webAudio';
 import type { Audio } from '../services/audio';
 
@@ -12,6 +13,10 @@ export function deviceAudio(): Audio {
   });
   return webAudioService({
     createContext: sampleRate => new AudioContext({ sampleRate }),
-    decode: decodeAudioData,
+    async decode(file, sampleRate) {
+      // Asked first, as a small file can hold hours. Not every format states its length.
+      refuseIfTooLongToDecode(await getAudioDuration(file).catch(() => 0));
+      return decodeAudioData(file, sampleRate);
+    },
   });
 }

@@ -127,7 +127,9 @@ describe('opening a sound', () => {
 
   test('an unreadable or oversized file gets a message', async () => {
     await expect(openSound(fileOf(text('ID3')), refusing)).rejects.toThrow('Try WAV, MP3');
-    await expect(openSound(fileOf(text('ID3'), 41 * 2 ** 20), decoding)).rejects.toThrow('up to 40 MB');
+    await expect(openSound(fileOf(text('ID3'), 61 * 2 ** 20), decoding)).rejects.toThrow('up to 60 MB');
+    const podcast = { decode: async () => ({ channels: [new Float32Array(901)], sampleRate: 1 }) };
+    await expect(openSound(fileOf(text('ID3')), podcast)).rejects.toThrow('too long');
     await expect(openSound(fileOf(plain, 251 * 2 ** 20), decoding)).rejects.toThrow('up to 250 MB');
   });
 
