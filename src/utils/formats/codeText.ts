@@ -1,5 +1,4 @@
-// A user's name, written into source code, stays text: it cannot end a comment or a string, or break
-// an identifier.
+// A user's name, written into source code, stays text: it cannot end a comment or break an identifier.
 
 type Language = 'swift' | 'kotlin' | 'javascript';
 
@@ -27,20 +26,6 @@ export function commentText(text: string): string {
     .replace(UNPRINTABLE, ' ')
     .replace(/[*<](?=\/)|\/(?=\*)|<(?=!)/g, '$& ')
     .trim();
-}
-
-/** With its double quotes. */
-export function stringLiteral(text: string, language: Language): string {
-  const byNumber = (character: string): string => {
-    const hex = character.charCodeAt(0).toString(16).padStart(4, '0');
-    return language === 'swift' ? `\\u{${hex}}` : `\\u${hex}`;
-  };
-  const escaped = text
-    .replace(/\p{Cs}/gu, '\ufffd')
-    .replace(language === 'kotlin' ? /["\\$]/g : /["\\]/g, '\\$&')
-    .replace(UNPRINTABLE, byNumber);
-  // JavaScript may be pasted into a page, where "</script>" would end it.
-  return `"${language === 'javascript' ? escaped.replace(/</g, byNumber) : escaped}"`;
 }
 
 /** The runs of letters and digits that all three languages accept. Latin letters lose their accents. */
