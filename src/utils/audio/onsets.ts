@@ -23,6 +23,7 @@ const MEMORY = 5;
 const PEAK_REACH = 3;
 const SURROUNDINGS = 50;
 const OPENING = 100;
+const OPENING_STEP = 10;
 /** A frame this far from an edge in the sound no longer hears it. */
 const CLEAR = 2;
 
@@ -62,8 +63,9 @@ function isSteady(powers: Float32Array, t: number): boolean {
 function backgroundOf(frames: readonly Frame[]): Frame {
   const end = clamp(frames.length - CLEAR, SURROUNDINGS, OPENING);
   const ceilings: Frame[] = [];
-  for (let t = CLEAR + 2 * MEMORY; t <= end; t += 2 * MEMORY)
-    ceilings.push(ceilingOf(frames.slice(t - 2 * MEMORY, t)));
+  for (let t = CLEAR + OPENING_STEP; t <= end; t += OPENING_STEP) {
+    ceilings.push(ceilingOf(frames.slice(t - OPENING_STEP, t)));
+  }
   return ceilings.reduce((least, ceiling) => least.map((power, band) => Math.min(power, ceiling[band])));
 }
 
@@ -93,10 +95,8 @@ export function* findOnsets(samples: Float32Array, { frames, powers }: Spectrum)
     // A louder sound that is cut, here or by the file's start, clicks. Only what outlasts that is a hit.
     const cut =
       frames[t - CLEAR]?.map((was, band) => (was > CUT_RATIO * after[band] ? was : 0)) ?? background;
-    const rise =
-      powerOf(cut) > power
-        ? Math.min(flux[t], riseOver(before, frames[t + CLEAR] ?? before, floor))
-        : flux[t];
+    const lasting = riseOver(before, frames[t + CLEAR] ?? before, floor);
+    const rise = powerOf(cut) > power ? Math.min(flux[t], lasting) : flux[t];
 
     const least = isSteady(powers, t) ? LEAST_STEADY_FLUX : LEAST_FLUX;
     const clarity = rise / (least + FLUX_OVER_USUAL * usualFlux(flux, t));

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { EXPORT_FORMATS } from '../../../src/utils/formats';
 import { loopLength, passedLimit, patternLength, playLength } from '../../../src/utils/pattern/measure';
 import { nameProblem } from '../../../src/utils/pattern/names';
 import { makeEvents } from '../../../src/utils/pattern/repair';
@@ -67,4 +68,11 @@ test('a rhythm loops on its bar line at any speed', () => {
   const [metronome] = findStarters('Metronome');
   expect(loopLength(tuneStarter(metronome))).toBe(2);
   expect(loopLength(tuneStarter(metronome, { ...NEUTRAL_DIALS, speed: 1.25 }))).toBe(1.6);
+});
+
+test.each(EXPORT_FORMATS)('every starter exports as $label, and can be felt in it', format => {
+  for (const design of STARTERS.map(starter => tuneStarter(starter))) {
+    expect(format.write(design).length, design.name).toBeGreaterThan(0);
+    expect(format.rendition(design).events, design.name).not.toEqual([]);
+  }
 });
