@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ENGINE_SCENARIOS, patternScenarios, type Scenario } from '../../dev/native/kotlin/scenarios';
 import { sampleEvents } from '../../dev/samplePatterns';
@@ -9,17 +8,18 @@ import { identifier } from '../../src/utils/formats/codeText';
 import { kotlinFormat } from '../../src/utils/formats/kotlin';
 import { makeEvents } from '../../src/utils/pattern/repair';
 import type { Design, EventDraft } from '../../src/utils/pattern/types';
+import { outputFolder, run, textOf, type Outcome } from './check';
 
 const ENGINE = 'android/app/src/main/java/app/thrum/editor/haptics';
 const STAND_IN = 'dev/native/kotlin';
 const TIERS = ['envelope', 'primitives', 'waveform', 'pulses'];
 
-async function awkward(file: string): Promise<Design> {
-  const { name, events } = JSON.parse(await readFile(`tests/fixtures/awkward/${file}`, 'utf8'));
+function awkward(file: string): Design {
+  const { name, events } = JSON.parse(textOf(`tests/fixtures/awkward/${file}`));
   return { name, events: makeEvents(events) };
 }
 
-async function checkedDesigns(): Promise<Design[]> {
+function checkedDesigns(): Design[] {
   const envelope = { enabled: true, attack: 0.1, decay: 0.1, sustain: 0.5, release: 0.2 };
   const swell = (time: number): EventDraft => ({
     type: 'continuous',
@@ -40,8 +40,8 @@ async function checkedDesigns(): Promise<Design[]> {
       name: 'Longest',
       events: makeEvents([{ type: 'continuous', time: 0, duration: 30, intensity: 1, intensityCurve: saw }]),
     },
-    await awkward('roll.json'),
-    await awkward('awkward-name.json'),
+    awkward('roll.json'),
+    awkward('awkward-name.json'),
   ];
 }
 
@@ -86,25 +86,21 @@ function play(jar: string, scenarios: Scenario[]): void {
 }
 
 /** Compiles the exported Kotlin and the app's engine, and runs both against a recording stand-in. */
-export async function runKotlin(): Promise<{ skipped: string } | { passed: string }> {
+export async function runKotlin(): Promise<Outcome> {
   if (spawnSync('kotlinc', ['-version']).error) {
     return { skipped: 'kotlinc is not on PATH, so no Kotlin was compiled or run.' };
   }
-  const designs = await checkedDesigns();
+  const designs = checkedDesigns();
   const scenarios = [...patternScenarios(designs), ...ENGINE_SCENARIOS];
-  const folder = await mkdtemp(join(tmpdir(), 'thrum-kotlin-'));
-  try {
-    for (const [index, source] of exportedSources(designs).entries()) {
-      await writeFile(join(folder, `Export${index}.kt`), source);
-    }
-    const jar = join(folder, 'check.jar');
-    // The language version is the app's, from android/build.gradle.
-    const options = ['-language-version', '2.1', '-Werror', '-include-runtime', '-d', jar];
-    execFileSync('kotlinc', [folder, ENGINE, STAND_IN, ...options], { stdio: 'pipe' });
-    play(jar, scenarios);
-  } finally {
-    await rm(folder, { recursive: true });
+  const folder = outputFolder('kotlin');
+  for (const [index, source] of exportedSources(designs).entries()) {
+    await writeFile(join(folder, `Export${index}.kt`), source);
   }
+  const jar = join(folder, 'check.jar');
+  // The language version is the app's, from android/build.gradle.
+  const options = ['-language-version', '2.1', '-Werror', '-include-runtime', '-d', jar];
+  run('kotlinc', [folder, ENGINE, STAND_IN, ...options]);
+  play(jar, scenarios);
   return {
     passed: `The engine, ${designs.length} exports and a set compiled, and matched their plans in ${scenarios.length} runs against the stand-in.`,
   };

@@ -12,6 +12,7 @@ import { toMs } from '../../../src/utils/pattern/precision';
 import { makeEvents } from '../../../src/utils/pattern/repair';
 import { sampleContinuous } from '../../../src/utils/pattern/sampling';
 import { Refusal } from '../../../src/utils/refusal';
+import { openAwkward } from '../formats/files';
 import { anyPattern, awkward, bar, feltTaps, perMs, spans, tap } from './support';
 
 const FORMATS = [waveformFormat, kotlinFormat, reactNativeFormat, webFormat];
@@ -145,6 +146,16 @@ describe('Kotlin', () => {
   test('a set too large to compile is refused', () => {
     expect(() => kotlinFormat.writeSet('All', Array(2001).fill(designOf([])))).toThrow(Refusal);
   });
+});
+
+test('the taps at both ends of a clip are in every export', () => {
+  const [design] = openAwkward('taps-at-both-ends.haptic').designs;
+  const { timings, amplitudes } = JSON.parse(waveformFormat.write(design));
+  const played = perMs(timings, amplitudes);
+  expect([played[0], played[300]]).toEqual([64, 255]);
+  for (const format of FORMATS) {
+    expect(format.rendition(design).events.map(event => event.time)).toEqual(expect.arrayContaining([0, 0.3]));
+  }
 });
 
 describe.each(FORMATS)('the losses of $label', format => {

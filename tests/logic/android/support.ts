@@ -1,12 +1,8 @@
-import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { makeEvents } from '../../../src/utils/pattern/repair';
+import { openAwkward } from '../formats/files';
 import { anyEvents } from '../support/arbitraries';
 
-export function awkward(name) {
-  const file = JSON.parse(readFileSync(`tests/fixtures/awkward/${name}.json`, 'utf8'));
-  return { name: file.name, events: makeEvents(file.events) };
-}
+export const awkward = name => openAwkward(`${name}.json`).designs[0];
 
 export const tap = (time, intensity = 1, sharpness = 0.5) => ({ type: 'transient', time, intensity, sharpness });
 

@@ -1,3 +1,4 @@
+import { pointCount } from '../../pattern/measure';
 import { clamp, round3 } from '../../pattern/precision';
 import { buzzSharpness } from './buzz';
 import { duckedLevel } from './steps';
@@ -7,10 +8,16 @@ import type { EnvelopeEffect } from './types';
 // Every phone with envelopes manages these ramps, so one plan serves the app and the exported code.
 const MIN_RAMP_MS = 20;
 const MAX_RAMP_MS = 1000;
+
 const MAX_POINTS = 128;
+/** A pattern with more bars than points, or more drawn points than this, would hold up Play and seldom fit. */
+const MAX_DRAWN_POINTS = 1024;
 
 const INTENSITY_TOLERANCE = 0.02;
 const SHARPNESS_TOLERANCE = 0.04;
+/** Samples that bend less than this are a straight run, which is crossed in strides. */
+const STRAIGHT = 1e-6;
+const STRIDE_MS = 8;
 
 interface Point {
   atMs: number;
@@ -21,7 +28,7 @@ interface Point {
 /** A ramp strays out of tolerance only some way past a corner, so it goes back to end on the corner. */
 function backToCorner(samples: Float32Array, earliestMs: number, strayMs: number): number {
   for (let ms = strayMs; ms >= earliestMs; ms--) {
-    if (Math.abs(samples[ms + 1] - 2 * samples[ms] + samples[ms - 1]) > 1e-6) return ms;
+    if (Math.abs(samples[ms + 1] - 2 * samples[ms] + samples[ms - 1]) > STRAIGHT) return ms;
   }
   return strayMs;
 }
@@ -31,7 +38,8 @@ function reach(samples: Float32Array, fromMs: number, from: number, limitMs: num
   // The slopes that pass close enough to every sample so far.
   let lowest = -Infinity;
   let highest = Infinity;
-  for (let ms = fromMs, span = 0.5; ms < limitMs; ms++, span++) {
+  for (let ms = fromMs; ms < limitMs; ) {
+    const span = ms - fromMs + 0.5;
     const sample = samples[ms];
     const slope = (sample - from) / span;
     if (slope < lowest || slope > highest) return backToCorner(samples, fromMs + MIN_RAMP_MS, ms);
@@ -39,6 +47,8 @@ function reach(samples: Float32Array, fromMs: number, from: number, limitMs: num
     const slack = (sample < 2 * tolerance ? sample / 2 : tolerance) / span;
     if (slope - slack > lowest) lowest = slope - slack;
     if (slope + slack < highest) highest = slope + slack;
+    const bend = samples[ms + STRIDE_MS] - sample - STRIDE_MS * (samples[ms + 1] - sample);
+    ms += Math.abs(bend) < STRIDE_MS * STRAIGHT ? STRIDE_MS : 1;
   }
   return limitMs;
 }
@@ -111,10 +121,11 @@ function sharpnessAt(points: readonly Point[], index: number): number {
 
 /** Null if the track needs more points than the phone takes, or has taps too close to rise and fall. */
 export function planEnvelope(track: Track, phoneMaxPoints: number = MAX_POINTS): EnvelopeEffect | null {
-  const { taps } = track;
+  const { taps, bars } = track;
   const maxPoints = Math.min(phoneMaxPoints, MAX_POINTS);
   const isCrowded = taps.some((tap, i) => i > 0 && tap.atMs - taps[i - 1].atMs < 2 * MIN_RAMP_MS);
   if (isCrowded || maxPoints < 2 * Math.max(1, taps.length)) return null;
+  if (bars.length > MAX_POINTS || pointCount(bars) > MAX_DRAWN_POINTS) return null;
 
   const traced = tracePoints(track, maxPoints);
   const points = traced.slice(1);

@@ -7,7 +7,7 @@ const STRENGTH: Record<Primitive, number> = { CLICK: 1, TICK: 0.5, LOW_TICK: 0.2
 /** A motor's driver may refuse a long delay, and an app cannot ask what its limit is. */
 const MAX_SPACING_MS = 1000;
 
-export interface Strike {
+interface Strike {
   atMs: number;
   primitive: Primitive;
   scale: number;
