@@ -12,7 +12,7 @@ const TAP_VOLUME = 0.95 / PCM16_PEAK;
 /** The hum ramps from level to level over this many samples (4 ms), so an event's edge cannot click. */
 const RAMP = 64;
 /** A pile of events deeper than this blurs into one hum, and is sampled more coarsely. */
-const DEEPEST_PILE = 64;
+const DEEPEST_PILE = 32;
 const TAP_LENGTH = TRANSIENT_SECONDS * SAMPLE_RATE;
 
 // Phases and tables are small integers, which an interpreter handles fastest.
