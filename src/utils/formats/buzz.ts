@@ -1,3 +1,4 @@
+import { tidyCurve } from '../pattern/curve';
 import { DEFAULT_ENVELOPE } from '../pattern/envelope';
 import { clamp, round3 } from '../pattern/precision';
 import type { CurvePoint, HapticEvent } from '../pattern/types';
@@ -23,10 +24,14 @@ export function buzzEvent({ time, duration, intensity, sharpness }: Buzz): Hapti
     sharpness: round3(sharpness[0].value),
     envelope: DEFAULT_ENVELOPE,
   };
-  if (!isFlat(intensity))
-    event.intensityCurve = mapValues(cornersOf(intensity), value => round3(value / peak));
-  if (!isFlat(sharpness))
-    event.sharpnessCurve = mapValues(cornersOf(sharpness), value => round3(value - event.sharpness));
+  if (!isFlat(intensity)) {
+    const gains = mapValues(cornersOf(intensity), value => value / peak);
+    event.intensityCurve = tidyCurve(gains, duration, 0);
+  }
+  if (!isFlat(sharpness)) {
+    const shifts = mapValues(cornersOf(sharpness), value => value - event.sharpness);
+    event.sharpnessCurve = tidyCurve(shifts, duration, -1);
+  }
   return event;
 }
 

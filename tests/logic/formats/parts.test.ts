@@ -29,6 +29,11 @@ test('a long file becomes consecutive parts in a folder, with its curves cut to 
   expect(imported.notes).toEqual([expect.stringContaining('3 parts, which start at 0, 30 and 60 s')]);
 });
 
+test('a jump at the very moment of a cut stays a jump', () => {
+  const player = playImported(openIntact(ahap(buzz(0, 40), setting(30, 0.2))));
+  expect([29.9, 30.1].map(time => player.at(time).intensity)).toEqual([1, 0.2]);
+});
+
 test('a crowded file is split by its count of events', () => {
   const { designs } = openIntact(ahap(buzz(0, 12), ...times(600, i => tap(i / 50))));
   expect(designs.map(design => design.events.length)).toEqual([256, 256, 91]);

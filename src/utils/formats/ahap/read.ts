@@ -60,11 +60,8 @@ function* readEvents(entries: unknown[], report: Report): Job<FileEvent[]> {
   const written = yield* stage(readEach(entries, eventSchema, report, 'skippedEvent'), 0, 0.4);
   const haptic = written.filter(event => !event.EventType.startsWith('audio'));
   report.add('audio', written.length - haptic.length);
-  return yield* stage(
-    mapJob(haptic, event => readEvent(event, report)),
-    0.4,
-    1,
-  );
+  const reading = mapJob(haptic, event => readEvent(event, report));
+  return yield* stage(reading, 0.4, 1);
 }
 
 function* bakeEach(events: FileEvent[], controls: Controls, report: Report): Job<FileEvent[]> {

@@ -38,21 +38,23 @@ const clipSchema = looseObject({
   }),
 });
 
-const emphasisSchema = looseObject({ amplitude: looseNumber, frequency: looseNumber.default(0.5) });
-const frequencySchema = looseObject({ time: looseSeconds, frequency: looseNumber });
-const amplitudeSchema = looseObject({
-  time: looseSeconds,
-  amplitude: looseNumber,
-  // Null where it can't be read, which leaves its point usable.
-  emphasis: emphasisSchema.nullish().catch(null),
-});
+const emphasisSchema = looseObject({ amplitude: looseNumber, frequency: looseNumber.optional() });
+const pointFields = { time: looseSeconds, value: looseNumber };
+const frequencySchema = looseObject(pointFields, { frequency: 'value' });
+const amplitudeSchema = looseObject(
+  // An emphasis that can't be read is null, which leaves its point usable.
+  { ...pointFields, emphasis: emphasisSchema.nullish().catch(null) },
+  { amplitude: 'value' },
+);
 
 function readTaps(points: z.output<typeof amplitudeSchema>[], report: Report): FileEvent[] {
   return points.flatMap(({ time, emphasis }) => {
     if (emphasis === null) report.add('skippedEvent');
     if (!emphasis) return [];
+    if (emphasis.frequency === undefined) report.add('noSharpness');
+    const sharpness = report.clamp(emphasis.frequency ?? 0.5);
     const intensity = Math.sqrt(report.clamp(emphasis.amplitude));
-    return { type: 'transient', time, duration: 0, intensity, sharpness: report.clamp(emphasis.frequency) };
+    return { type: 'transient', time, duration: 0, intensity, sharpness };
   });
 }
 
@@ -95,13 +97,17 @@ function* readBuzzes(amplitude: CurvePoint[], frequency: CurvePoint[]): Job<File
   return buzzes;
 }
 
-function* readPoints<Point extends { time: number }>(
+function* readPoints<Point extends CurvePoint>(
   entries: unknown[],
   schema: z.ZodType<Point>,
   report: Report,
 ): Job<Point[]> {
   const points = yield* readEach(entries, schema, report, 'skippedPoint');
-  for (const point of points) point.time = report.clamp(point.time, 0, Infinity);
+  for (const point of points) {
+    point.time = report.clamp(point.time, 0, Infinity);
+    point.value = report.clamp(point.value);
+  }
+  yield 1;
   return inTimeOrder(points);
 }
 
@@ -112,18 +118,9 @@ export function* readHaptic(file: unknown, name: string): Job<Imported> {
     throw new Refusal('This .haptic clip has no lists of points under signals.continuous.envelopes.');
 
   const report = new Report();
-  const amplitudePoints = yield* stage(readPoints(envelopes.amplitude, amplitudeSchema, report), 0, 0.3);
-  const frequencyPoints = yield* stage(readPoints(envelopes.frequency, frequencySchema, report), 0.3, 0.5);
-  const amplitude = amplitudePoints.map(point => ({
-    time: point.time,
-    value: report.clamp(point.amplitude),
-  }));
-  const frequency = frequencyPoints.map(point => ({
-    time: point.time,
-    value: report.clamp(point.frequency),
-  }));
-
+  const amplitude = yield* stage(readPoints(envelopes.amplitude, amplitudeSchema, report), 0, 0.3);
+  const frequency = yield* stage(readPoints(envelopes.frequency, frequencySchema, report), 0.3, 0.5);
   const buzzes = yield* stage(readBuzzes(amplitude, frequency), 0.5, 0.8);
-  const events = buzzes.concat(readTaps(amplitudePoints, report));
+  const events = buzzes.concat(readTaps(amplitude, report));
   return yield* stage(splitIntoParts(name, { events }, report), 0.8, 1);
 }
