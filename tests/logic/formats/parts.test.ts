@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { splitIntoParts } from '../../../src/utils/formats/reading/parts';
 import { finishJob } from '../../../src/utils/job';
 import { DEFAULT_TEMPO } from '../../../src/utils/pattern/tempo';
-import { ahap, buzz, curve, expectSameFeel, expectValid, open, tap, times } from './files';
+import { ahap, buzz, curve, expectSameFeel, expectValid, open, setting, tap, times } from './files';
 import { playAhap, playImported } from './players';
 
 function openIntact(file, name = 'Song.ahap') {
