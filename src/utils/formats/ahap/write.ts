@@ -1,9 +1,9 @@
 import { round3 } from '../../pattern/precision';
 import type { CurvePoint, HapticEvent } from '../../pattern/types';
+import { chainCurve } from '../../playback/coreHaptics/chain';
 import type { ExportFormat } from '../types';
 import { arrange, arrangingLosses } from './arrange';
 
-const MAX_CURVE_POINTS = 16;
 /** How long a control takes to return to neutral: too short to feel, but times must increase. */
 const RESET_SECONDS = 0.0001;
 
@@ -32,30 +32,25 @@ function eventEntry({ type, time, duration, intensity, sharpness }: HapticEvent)
 function endingAt(neutral: number, points: CurvePoint[], isTight: boolean): CurvePoint[] {
   const last = points[points.length - 1];
   if (last.value === neutral) return points;
-  const time = isTight ? last.time - RESET_SECONDS : last.time;
+  const time = isTight ? round4(last.time - RESET_SECONDS) : last.time;
   return [
     ...points.slice(0, -1),
     { time, value: last.value },
-    { time: time + RESET_SECONDS, value: neutral },
+    { time: round4(time + RESET_SECONDS), value: neutral },
   ];
 }
 
-/** A long curve is a chain of short ones, each starting on the last point of the one before. */
 function curveEntries(id: string, start: number, points: CurvePoint[]): object[] {
-  const entries: object[] = [];
-  for (let first = 0; first < points.length - 1; first += MAX_CURVE_POINTS - 1) {
-    const offset = points[first].time;
-    entries.push({
-      ParameterCurve: {
-        ParameterID: id,
-        Time: round4(start + offset),
-        ParameterCurveControlPoints: points
-          .slice(first, first + MAX_CURVE_POINTS)
-          .map(({ time, value }) => ({ Time: round4(time - offset), ParameterValue: value })),
-      },
-    });
-  }
-  return entries;
+  return chainCurve(start, points, round4).map(link => ({
+    ParameterCurve: {
+      ParameterID: id,
+      Time: link.time,
+      ParameterCurveControlPoints: link.points.map(({ time, value }) => ({
+        Time: time,
+        ParameterValue: value,
+      })),
+    },
+  }));
 }
 
 function patternEntries(events: HapticEvent[]): object[] {
