@@ -13,7 +13,7 @@ const RETRY_MS = 3000;
 const isFromStorage = isAnyOf(editorOpened, editorRebased);
 
 export function startSaving({ listen, dispatch, getState, services }: Runtime): void {
-  const { clock, appState, records } = services;
+  const { clock, appState, diagnostics, records } = services;
   let cancelWait: Unsubscribe | undefined;
   let cancelDeadline: Unsubscribe | undefined;
 
@@ -45,6 +45,8 @@ export function startSaving({ listen, dispatch, getState, services }: Runtime): 
   appState.onChange(foreground => {
     if (!foreground) save();
   });
+  // A fatal error waits briefly for this before it closes the app.
+  diagnostics.onUnhandled(() => dispatch(saveNow()));
 
   records.onChange((_contents, changed) => {
     const { pattern } = getState().editor;

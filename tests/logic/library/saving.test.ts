@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { listeners } from '../../../dev/listeners';
 import { renamed, selected, undone } from '../../../src/redux/editor/slice';
 import { deletePattern, readPattern, renamePattern } from '../../../src/redux/library/patterns';
 import { selectSaveStatus } from '../../../src/redux/saving/slice';
@@ -7,7 +8,10 @@ import { settle } from '../support/testServices';
 import { launch, timesOf } from './phone';
 
 async function editing() {
-  const phone = await launch();
+  const errors = listeners();
+  const phone = await launch({
+    diagnostics: { endpoint: null, onUnhandled: errors.add, raise: errors.tell },
+  });
   const id = await phone.add('Tap');
   await phone.dispatch(openPattern(id));
   return {
@@ -48,6 +52,7 @@ test('unbroken editing is saved 5 s after the first change', async () => {
 test.each([
   ['Back', phone => phone.dispatch(closePattern())],
   ['Export', phone => phone.dispatch(saveNow())],
+  ['an uncaught error', phone => phone.diagnostics.raise(new Error('Fatal'))],
   ['backgrounding', phone => phone.appState.set(false)],
 ])('%s saves at once', async (_name, act) => {
   const { phone, savedTimes } = await editing();
