@@ -29,7 +29,7 @@ export interface MemoryCloud extends CloudContainer {
   deliver(id: string): void;
 }
 
-export interface MemoryCloudOptions {
+interface MemoryCloudOptions {
   server?: CloudServer;
   /** Like Android, where the user picks a folder. Set the mode 'no-folder' to start with none. */
   usesFolder?: boolean;

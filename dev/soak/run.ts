@@ -8,40 +8,44 @@ import { countFaults, FAULTS, shownOn, type Faults } from './invariants';
 import type { Ledger } from './ledger';
 
 const STEPS = 2400;
+const STEP_KINDS: [number, 'call' | 'delivery' | 'action' | 'time'][] = [
+  [76, 'call'],
+  [14, 'delivery'],
+  [6, 'action'],
+  [4, 'time'],
+];
 const FAILING_CALLS = 0.03;
 const QUIET_ROUNDS = 25;
 /** Longer than any backoff. */
 const ROUND_MS = 600_000;
 
-export interface SoakResult {
+interface SoakResult {
   faults: Faults;
   /** How hard the runs were: saved edits, deletes, and conflict copies showing at the end. */
   work: Record<'edits' | 'deletes' | 'copies', number>;
   failedSeeds: number[];
 }
 
-/** One small thing happens, so that anything can come between any two of the app's steps. */
-function step(devices: Device[], dice: Dice, ledger: Ledger): void {
+/** One small thing to happen next, so that anything can come between any two of the app's steps. */
+function chooseStep(devices: Device[], dice: Dice, ledger: Ledger): (() => void) | undefined {
   const device = dice.pick(devices) as Device;
   const { calls, store } = device.app;
-  const finishCall = (): void => {
-    const call = dice.pick(calls);
-    if (call) calls.splice(calls.indexOf(call), 1)[0].finish(dice.chance(FAILING_CALLS));
-  };
-  const deliverFile = (): void => {
-    const id = dice.pick(device.cloud.undelivered());
-    if (id && device.online) device.cloud.deliver(id);
-  };
-  const act = (): void => {
-    const scene = { device, dice, ledger, dispatch: store.dispatch, state: store.getState() };
-    Promise.resolve(dice.weighted(ACTIONS)(scene)).catch(() => {});
-  };
-  dice.weighted([
-    [76, finishCall],
-    [14, deliverFile],
-    [6, act],
-    [4, () => devices.forEach(each => each.wait(500))],
-  ])();
+  switch (dice.weighted(STEP_KINDS)) {
+    case 'call': {
+      const call = dice.pick(calls);
+      return call && (() => calls.splice(calls.indexOf(call), 1)[0].finish(dice.chance(FAILING_CALLS)));
+    }
+    case 'delivery': {
+      const id = dice.pick(device.cloud.undelivered());
+      return id && device.online ? () => device.cloud.deliver(id) : undefined;
+    }
+    case 'action': {
+      const scene = { device, dice, ledger, dispatch: store.dispatch, state: store.getState() };
+      return () => void Promise.resolve(dice.weighted(ACTIONS)(scene)).catch(() => {});
+    }
+    case 'time':
+      return () => devices.forEach(each => each.wait(500));
+  }
 }
 
 /** Lets everything through until the apps are idle. True if anything reached the cloud or came from it. */
@@ -86,7 +90,9 @@ export async function soak(runs: number, firstSeed: number): Promise<SoakResult>
     const ledger: Ledger = { lastToken: 0, saved: new Set(), deleted: [] };
 
     for (let i = 0; i < STEPS; i++) {
-      step(devices, dice, ledger);
+      const step = chooseStep(devices, dice, ledger);
+      if (!step) continue;
+      step();
       await settle();
       devices.forEach(device => device.reportSaves(ledger));
     }

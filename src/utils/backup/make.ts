@@ -9,7 +9,7 @@ import { batchesByWeight, workThrough } from './pacing';
 
 const BATCH_EVENTS = 256;
 
-export interface BackupSource {
+interface BackupSource {
   name: string;
   folders: FolderRecord[];
   summaries: Summary[];

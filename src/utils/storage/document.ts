@@ -10,7 +10,7 @@ export type Unreadable = 'damaged' | 'newer';
 
 export type Decoded<Value> = { value: Value; problem?: never } | { value?: never; problem: Unreadable };
 
-export interface DocumentFormat<Body> {
+interface DocumentFormat<Body> {
   encode(body: Body): string;
   decode(text: string): Decoded<Body>;
 }

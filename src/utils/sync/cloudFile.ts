@@ -1,7 +1,7 @@
 import type { CloudContainer } from '../services/cloud';
 import type { Decoded, Unreadable } from '../storage/document';
 
-export interface RemoteVersions<Value> {
+interface RemoteVersions<Value> {
   /** The file's own content, if it has any that can be read. */
   current?: Value;
   /** Set if it has not. Such a file is never overwritten. */

@@ -5,7 +5,7 @@ import { descends, isSameVersion, type Version } from './versions';
 
 const COPY_NAMESPACE = '6f1d3c0e-52b7-4c59-9a41-7be0d2a8c913';
 
-export interface Merged {
+interface Merged {
   winner: Pattern;
   /** The versions that lost a conflict, each as a pattern of its own. */
   copies: Pattern[];

@@ -137,6 +137,34 @@ test('a tombstone is cleared after a year, and a slower clock does not put it ba
   for (const phone of [a, b]) expect(await phone.stored(`pattern:${id}`)).toBeNull();
 });
 
+test('a copy whose work was deleted elsewhere is hidden, and still is after a year', async () => {
+  const { a, b, id } = await pair();
+  await a.edit(id, 1);
+  await sync(a);
+  a.network.set(false);
+  await a.dispatch(deletePattern(id));
+  b.network.set(false);
+  await b.clock.advance(DAY);
+  await b.edit(id, 2);
+  b.network.set(true);
+  await expectOnAll([b], ['Tap (conflict): 0 1', 'Tap: 0 2']);
+
+  a.network.set(true);
+  await expectOnAll([a, b], ['Tap: 0 2']);
+  await a.clock.advance(400 * DAY);
+  a.appState.set(true);
+  await expectOnAll([a, b], ['Tap: 0 2']);
+});
+
+test('a pattern edited in turn 70 times remembers 64 writers, and makes no copy', async () => {
+  const { a, b, id } = await pair();
+  for (let turn = 0; turn < 70; turn++) {
+    await [a, b][turn % 2].dispatch(renamePattern(id, `Tap ${turn}`));
+    await sync(a, b);
+  }
+  expect([a.names(), Object.keys(a.rows()[0].lineage).length]).toEqual([['Tap 69'], 64]);
+});
+
 test('the screenless second device of the browser tests syncs like a phone', async () => {
   const phone = await syncingPhone();
   const peer = cloudPeer(phone.server, phone.clock);
