@@ -4,6 +4,7 @@ import { createApp } from '../src/navigation/createApp';
 import { browserServices, type BrowserServices } from './browserServices';
 import { cloudPeer, type CloudPeer } from './cloudPeer';
 import { fault, showFaultPanel } from './faults';
+import { touchLikeAPhone } from './phoneTouches';
 import { fillLibrary } from './sampleLibrary';
 
 declare global {
@@ -15,6 +16,7 @@ const generated = Number(fault('library'));
 const services = browserServices(generated > 0 ? `generated-${generated}` : 'library');
 globalThis.thrum = { ...services, secondDevice: cloudPeer(services.cloud.server, services.clock) };
 showFaultPanel();
+touchLikeAPhone();
 
 if (generated > 0 && !localStorage.getItem(`generated-${generated}`)) {
   await fillLibrary(services, generated, Number(new URLSearchParams(location.search).get('seed')));

@@ -38,7 +38,7 @@ export function RootStack(): ReactNode {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={onScreenChange}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <SheetHost renderOverlay={isOnSheet => <Messages isOnSheet={isOnSheet} />}>
+      <SheetHost renderMessages={isOnSheet => <Messages isOnSheet={isOnSheet} />}>
         <Stack.Navigator screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
           <Stack.Screen name="Library" component={LibraryScreen} options={{ freezeOnBlur: true }} />
           {/* Time 0 lies at the left edge, where a swipe back would take drags that are meant for it. */}

@@ -5,6 +5,7 @@ import { crashed } from './diagnostics/actions';
 import { startDiagnostics } from './diagnostics/reporting';
 import { startImporting } from './importing/thunks';
 import { startLibrary } from './library/loading';
+import { startMessageExpiry } from './messages/expiry';
 import { startPlayback } from './playback/listeners';
 import { startRecording } from './recording/thunks';
 import { rootReducer } from './reducer';
@@ -41,6 +42,7 @@ export function createStore(services: Services): AppStore {
     services: extra,
   };
   for (const start of [
+    startMessageExpiry,
     startSettings,
     startLibrary,
     startSaving,

@@ -16,7 +16,7 @@ export function secondsLabel(seconds: number): string {
 /** Reads a typed number with either decimal mark. Null if the text is not one. */
 export function parseTypedNumber(text: string): number | null {
   const plain = text.trim().replace(',', '.').replace('−', '-');
-  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
+  return /^[-+]?(\d+(\.\d*)?|\.\d+)$/.test(plain) ? Number(plain) : null;
 }
 
 /** "1.13 s · 6 events". */

@@ -24,12 +24,12 @@ interface State {
 const CLOSED = { page: null, isAsking: false };
 
 interface Props {
-  /** Drawn over whatever is in front: the open sheet, or else the screen. */
-  renderOverlay(isOnSheet: boolean): ReactNode;
+  /** Shown on whatever is in front: the open sheet, or else the screen. */
+  renderMessages(isOnSheet: boolean): ReactNode;
 }
 
 /** The app's one sheet. Pages take turns in it, because iOS cannot present a modal while another is leaving. */
-export function SheetHost({ renderOverlay, children }: PropsWithChildren<Props>): ReactNode {
+export function SheetHost({ renderMessages, children }: PropsWithChildren<Props>): ReactNode {
   const [{ page, key, hasTypedText, isAsking }, update] = useReducer(
     (state: State, change: (state: State) => Partial<State>): State => ({ ...state, ...change(state) }),
     { ...CLOSED, key: 0, hasTypedText: false },
@@ -51,6 +51,7 @@ export function SheetHost({ renderOverlay, children }: PropsWithChildren<Props>)
       </View>
       {page ? (
         <SheetFrame isHeld={hasTypedText} onClosed={sheets.close} onBack={sheets.dismiss}>
+          {renderMessages(true)}
           <View style={isAsking ? styles.hidden : styles.shown}>
             <Fragment key={key}>{page}</Fragment>
           </View>
@@ -60,10 +61,9 @@ export function SheetHost({ renderOverlay, children }: PropsWithChildren<Props>)
               <Button label="Discard" onPress={sheets.close} />
             </SheetPage>
           )}
-          {renderOverlay(true)}
         </SheetFrame>
       ) : (
-        renderOverlay(false)
+        renderMessages(false)
       )}
     </SheetsContext>
   );

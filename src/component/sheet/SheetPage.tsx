@@ -28,6 +28,7 @@ export function SheetPage({ title, footer, isList, children }: PropsWithChildren
         children
       ) : (
         <ScrollView
+          tabIndex={0}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

@@ -27,7 +27,16 @@ export const EventLayer = memo(function EventLayer({
     <PathLayer width={frame.width} height={frame.height}>
       <LivePath paths={paths} part="boxes" fill={theme.secondary} fillOpacity={0.13} />
       {theme.tints.map((color, tint) => (
-        <LivePath key={tint} paths={paths} part="bars" tint={tint} fill={color} fillOpacity={0.62} />
+        <LivePath
+          key={tint}
+          paths={paths}
+          part="bars"
+          tint={tint}
+          fill={color}
+          fillOpacity={0.62}
+          stroke={color}
+          strokeWidth={units(1)}
+        />
       ))}
       <LivePath paths={paths} part="selection" stroke={theme.text} strokeWidth={units(1.5)} />
       {theme.tints.map((color, tint) => (

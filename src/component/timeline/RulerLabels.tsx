@@ -11,6 +11,8 @@ import { layout } from '../theme/layout';
 import { Text } from '../ui/Text';
 import type { Camera } from './camera';
 
+const LABEL_WIDTH = 26;
+
 interface LabelProps {
   camera: Camera;
   time: number;
@@ -48,7 +50,7 @@ export function RulerLabels({ camera, frame, steps, tempo }: Props): ReactNode {
       return {
         major: step,
         first: Math.max(0, Math.floor(timeAt(0, view) / step)),
-        last: Math.floor(timeAt(frame.width, view) / step),
+        last: Math.floor(timeAt(frame.width - LABEL_WIDTH, view) / step),
       };
     },
     (now, before) => {

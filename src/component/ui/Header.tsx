@@ -5,6 +5,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const HEADER_HEIGHT = 56;
+
 interface Props {
   title: string;
   subtitle?: ReactNode;
@@ -15,11 +17,11 @@ interface Props {
 export function Header({ title, subtitle, onBack, onRename, children }: PropsWithChildren<Props>): ReactNode {
   const words = (
     <>
-      <Text variant="title" role="heading" numberOfLines={1}>
+      <Text variant="title" role="heading" numberOfLines={1} ellipsizeMode="middle">
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
           {subtitle}
         </Text>
       ) : null}
@@ -41,6 +43,12 @@ export function Header({ title, subtitle, onBack, onRename, children }: PropsWit
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: 6 },
-  words: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+  header: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+  },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingRight: space.sm },
 });

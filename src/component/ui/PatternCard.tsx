@@ -1,13 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Pressable, type PressableProps } from 'react-native-gesture-handler';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import { layout } from '../theme/layout';
 import { space, TARGET } from '../theme/tokens';
 import { Card } from './Surface';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props extends Omit<PressableProps, 'children' | 'style'> {
   name: string;
+  onPress(): void;
   detail: string;
   corner?: string;
   /** Stands beside the shape. It is a sibling of the card's own button, so a screen reader reaches both. */
@@ -25,25 +26,18 @@ export function PatternCard({
 }: PropsWithChildren<Props>): ReactNode {
   return (
     <Card>
-      <Pressable
-        role="button"
-        aria-label={[name, detail, corner].filter(Boolean).join(', ')}
-        style={({ pressed }) => [styles.body, pressed && styles.pressed]}
-        {...pressable}
-      >
-        <View style={layout.spacedRow}>
-          <Text variant="title" numberOfLines={1} style={layout.fill}>
+      <Touchable label={[name, detail, corner].filter(Boolean).join(', ')} style={styles.body} {...pressable}>
+        <View style={styles.upper}>
+          <Text variant="title" style={layout.fill}>
             {name}
           </Text>
           {corner && <Text variant="caption">{corner}</Text>}
         </View>
         <View style={styles.lower}>
-          <Text variant="caption" numberOfLines={3}>
-            {detail}
-          </Text>
+          <Text variant="caption">{detail}</Text>
           {children}
         </View>
-      </Pressable>
+      </Touchable>
       <View style={[layout.centred, styles.control]}>{control}</View>
     </Card>
   );
@@ -53,7 +47,8 @@ export const CARD_SHAPE_HEIGHT = 28;
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: 14, paddingTop: space.md, paddingBottom: 10 },
-  pressed: { opacity: 0.6 },
+
+  upper: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   lower: { gap: space.xs, paddingRight: TARGET + space.lg },
   control: {
     position: 'absolute',

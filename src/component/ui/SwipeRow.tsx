@@ -68,12 +68,14 @@ export function SwipeRow({
       onSwipeableWillOpen={() => setOpenId(id)}
       onSwipeableWillClose={() => setOpenId(null)}
     >
-      {children}
+      {/* Once the row slides, letting go of it is no press. */}
+      <View style={openId === id && styles.untouchable}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'box-only' },
   actions: { flexDirection: 'row' },
   action: { alignItems: 'center', gap: space.xs, paddingTop: 22 },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, space } from '../theme/tokens';
+import { HEADER_HEIGHT } from './Header';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -9,15 +11,17 @@ import { useAnnouncement } from './useAnnouncement';
 interface Props {
   text: string;
   isProblem: boolean;
-  top: number;
+  /** Over the screen, just under its header. Otherwise it takes up room of its own. */
+  floats: boolean;
 }
 
 /** A passing message. Touches go through it, so it never gets in the way. */
-export function Toast({ text, isProblem, top }: Props): ReactNode {
+export function Toast({ text, isProblem, floats }: Props): ReactNode {
   const theme = useTheme();
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   useAnnouncement(text);
   return (
-    <View style={[styles.band, { top }]}>
+    <View style={[styles.band, floats && [styles.floating, { top }]]}>
       <View
         role={isProblem ? 'alert' : 'status'}
         style={[styles.toast, { backgroundColor: isProblem ? theme.danger : theme.text }]}
@@ -32,10 +36,10 @@ export function Toast({ text, isProblem, top }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  floating: { position: 'absolute', left: 0, right: 0 },
   band: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -58,7 +58,7 @@ export function TempoSheet(): ReactNode {
           <View>
             <SliderRow label="BPM" range={BPM_RANGE} value={tempo.bpm} onChange={bpm => change({ bpm })} />
             <SliderRow
-              label="Beats a bar"
+              label="Beats/bar"
               range={BEATS_RANGE}
               value={tempo.beatsPerBar}
               onChange={beatsPerBar => change({ beatsPerBar })}
