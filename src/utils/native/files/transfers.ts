@@ -30,7 +30,7 @@ interface Options {
   offers: 'copies' | 'originals';
 }
 
-export interface Transfers {
+interface Transfers {
   /** Never rejects: a file that cannot be had says so when it is read. */
   receive(file: OfferedFile): Promise<IncomingFile>;
   /** Writes a temporary copy under the file's own name, and gives its URL. */
@@ -64,7 +64,7 @@ export function createTransfers({ disk, clock, ids, offers }: Options): Transfer
 
   async function ownCopyOf(uri: string): Promise<Copy> {
     const path = await temporaryPath('incoming');
-    // iOS purges some of its copies within minutes and others never, so they are moved here.
+    // iOS may purge its copy within minutes, so it is moved here.
     if (offers === 'copies') await disk.moveFile(decodeURIComponent(uri), path);
     else await disk.copyFile(uri, path);
     return { path, size: (await disk.stat(path)).size };
