@@ -5,7 +5,7 @@ import { deviceCloud } from './cloud';
 import { deviceDiagnostics } from './diagnostics';
 import { deviceEngine } from './engine';
 import { deviceFiles } from './files';
-import { deviceStorage } from './storage';
+import { deviceStorages } from './storage';
 import {
   describeDevice,
   deviceClipboard,
@@ -20,8 +20,7 @@ export function deviceServices(): Services {
     engine: deviceEngine(),
     feedback: deviceFeedback,
     audio: deviceAudio(),
-    storage: deviceStorage('thrum'),
-    soundStorage: deviceStorage('thrum-sounds'),
+    ...deviceStorages(),
     cloud: deviceCloud(systemClock),
     files: deviceFiles(systemClock, deviceIds),
     clipboard: deviceClipboard,
