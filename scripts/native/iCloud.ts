@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { filesBelow, isInstalled, run, scenariosPassed, textOf, type Outcome } from './check';
 
-/** Compiles the iCloud container's Swift and runs it on real files, with iCloud itself stood in for. */
+/** Compiles the Swift for iCloud and for opened files, and runs it on real files, with iCloud stood in for. */
 export function checkICloud(): Outcome {
   // A Mac's Foundation has the real iCloud, which the stand-in would clash with.
   if (process.platform !== 'linux' || !isInstalled('swiftc')) {
@@ -11,9 +11,8 @@ export function checkICloud(): Outcome {
   }
   const folder = mkdtempSync(join(tmpdir(), 'thrum-icloud-'));
   try {
-    for (const file of ['ios/Thrum/Cloud', 'dev/native/icloud'].flatMap(root =>
-      filesBelow(root, /\.swift$/),
-    )) {
+    const cloud = ['ios/Thrum/Cloud', 'dev/native/icloud'].flatMap(root => filesBelow(root, /\.swift$/));
+    for (const file of [...cloud, 'ios/Thrum/Files/OpenedFiles.swift']) {
       // Linux has no Objective-C to expose anything to.
       writeFileSync(join(folder, basename(file)), textOf(file).replace(/@objc(\(.*?\))?/g, ''));
     }
