@@ -25,11 +25,11 @@ function diskIn(folder: string): Disk {
           .map(name => join(parent, name))
           .map(async path => ({ path, mtime: (await fs.stat(path)).mtime })),
       ),
-    stat: path => fs.stat(path),
+    stat: path => fs.stat(plain(path)),
     read: async (path, length, position) =>
       (await fs.readFile(plain(path))).toString('base64', position, position + length),
     writeFile: (path, content, encoding) => fs.writeFile(path, content, encoding),
-    copyFile: (from, into) => fs.copyFile(plain(from), into),
+    copyFile: (from, into) => fs.copyFile(plain(from), plain(into)),
     moveFile: (from, into) => fs.rename(plain(from), into),
     unlink: path => fs.rm(path, { recursive: true }),
   };
@@ -127,4 +127,14 @@ test('a launch sweeps old copies, but not one that another app may still be read
   expect(existsSync(shared)).toBe(true);
   await launch(2 * HOUR).sweep();
   expect(existsSync(shared)).toBe(false);
+});
+
+test.each(['{"é":1}', '{"é":1}"older":2}'])('a save that left %s ends as the export alone', async left => {
+  const { launch, offer } = await phone('originals');
+  const { stage, trimSaved } = launch();
+  const staged = await stage({ name: '100% Küss.ahap', mimeType: 'application/json', content: '{"é":1}' });
+  const saved = await offer('100% Küss.ahap', left);
+  await trimSaved(staged, saved.uri);
+
+  expect(await fs.readFile(saved.path, 'utf8')).toBe('{"é":1}');
 });

@@ -12,7 +12,7 @@ const KEEP_THE_NAME = 'application/octet-stream';
 
 export function deviceFiles(clock: Clock, ids: Ids): Files {
   const offers = Platform.OS === 'ios' ? 'copies' : 'originals';
-  const { receive, stage, sweep } = createTransfers({ disk, clock, ids, offers });
+  const { receive, stage, trimSaved, sweep } = createTransfers({ disk, clock, ids, offers });
   void sweep();
 
   return {
@@ -28,6 +28,7 @@ export function deviceFiles(clock: Clock, ids: Ids): Files {
         saveDocuments({ sourceUris, fileName: file.name, mimeType: KEEP_THE_NAME, copy: true }),
       );
       if (saved?.[0].error) throw new Error(saved[0].error);
+      if (saved && Platform.OS === 'android') await trimSaved(sourceUris[0], saved[0].uri);
       return saved !== null;
     },
 

@@ -35,6 +35,8 @@ interface Transfers {
   receive(file: OfferedFile): Promise<IncomingFile>;
   /** Writes a temporary copy under the file's own name, and gives its URL. */
   stage(file: OutgoingFile): Promise<string>;
+  /** Android's Save may write over a file without emptying it, which leaves the end of a longer one. */
+  trimSaved(stagedUrl: string, savedUri: string): Promise<void>;
   /** Deletes the temporary copies that an earlier run of the app left behind. */
   sweep(): Promise<void>;
 }
@@ -109,6 +111,14 @@ export function createTransfers({ disk, clock, ids, offers }: Options): Transfer
       if (typeof content === 'string') await disk.writeFile(path, content, 'utf8');
       else await disk.writeFile(path, fromByteArray(content), 'base64');
       return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+    },
+
+    async trimSaved(stagedUrl, savedUri) {
+      const path = decodeURIComponent(stagedUrl);
+      const { size } = await disk.stat(path);
+      // Reading past the end of a file rejects.
+      const leftover = await disk.read(savedUri, 1, size, 'base64').catch(() => '');
+      if (leftover) await disk.copyFile(path, savedUri);
     },
 
     async sweep() {
