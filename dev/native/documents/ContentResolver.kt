@@ -3,7 +3,6 @@ package android.content
 import android.database.Cursor
 import android.database.Extras
 import android.net.Uri
-import android.provider.DocumentsContract
 import android.provider.DocumentsContract.Document
 import java.io.InputStream
 import java.io.OutputStream
@@ -16,8 +15,9 @@ class ContentResolver(val files: MutableMap<String, ByteArray>) {
   var stepsLeft = Int.MAX_VALUE
   var modified = System.currentTimeMillis()
   var canRename = true
+  var refusesTakenNames = false
   var throwsAfterRenaming = false
-  var isLoading = false
+  var listingExtras = emptyMap<String, Any>()
   val listings = mutableListOf<Cursor>()
 
   fun step() {
@@ -50,10 +50,8 @@ class ContentResolver(val files: MutableMap<String, ByteArray>) {
 }
 
 class ContentProviderClient(private val provider: ContentResolver) {
-  fun query(uri: Uri, columns: Array<String>?, where: String?, values: Array<String>?, order: String?): Cursor? {
-    val extras = Extras(if (provider.isLoading) listOf(DocumentsContract.EXTRA_LOADING) else emptyList())
-    return Cursor(provider.files.keys.map(provider::rowOf), extras).also(provider.listings::add)
-  }
+  fun query(uri: Uri, columns: Array<String>?, where: String?, values: Array<String>?, order: String?): Cursor? =
+      Cursor(provider.files.keys.map(provider::rowOf), Extras(provider.listingExtras)).also(provider.listings::add)
 
   fun close() {}
 }

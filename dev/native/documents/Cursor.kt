@@ -6,11 +6,12 @@ abstract class ContentObserver(val handler: Any?) {
   open fun onChange(selfChange: Boolean) {}
 }
 
-class Extras(private val trueKeys: List<String>) {
-  fun getBoolean(key: String): Boolean = key in trueKeys
+class Extras(private val values: Map<String, Any>) {
+  fun getBoolean(key: String): Boolean = values[key] == true
+  fun getString(key: String): String? = values[key] as String?
 }
 
-class Cursor(private val rows: List<Map<String, Any?>>, val extras: Extras = Extras(emptyList())) : Closeable {
+class Cursor(private val rows: List<Map<String, Any?>>, val extras: Extras = Extras(emptyMap())) : Closeable {
   private var position = -1
   var observer: ContentObserver? = null
 

@@ -5,6 +5,7 @@ import android.net.Uri
 import java.io.FileNotFoundException
 
 object DocumentsContract {
+  const val EXTRA_ERROR = "error"
   const val EXTRA_LOADING = "loading"
 
   object Document {
@@ -34,6 +35,7 @@ object DocumentsContract {
 
   fun renameDocument(provider: ContentResolver, document: Uri, name: String): Uri? {
     provider.step()
+    if (provider.refusesTakenNames && name in provider.files) return null
     val free = if (name in provider.files) name.replace(".", " (1).") else name
     provider.files[free] = provider.files.remove(document.documentId) ?: return null
     if (provider.throwsAfterRenaming) throw FileNotFoundException()

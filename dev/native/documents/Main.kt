@@ -1,5 +1,6 @@
 import android.content.ContentResolver
 import android.net.Uri
+import android.provider.DocumentsContract
 import app.thrum.editor.cloud.CloudFolder
 
 private class Phone {
@@ -50,6 +51,12 @@ fun main() {
     check(contents() == mapOf("p.json" to "old", "p (1).json" to "ours"))
   }
 
+  scenario("a refused rename does not pass another phone's file off as ours") {
+    provider.refusesTakenNames = true
+    check(runCatching { folder.write("p.json", "ours", null) }.isFailure)
+    check(contents() == mapOf("p.json" to "old"))
+  }
+
   scenario("a provider that cannot rename loses nothing") {
     provider.canRename = false
     check(replaceFile().isFailure && contents() == mapOf("p.json" to "old"))
@@ -60,10 +67,15 @@ fun main() {
     check(replaceFile().getOrThrow().name == "p.json")
   }
 
+  scenario("a listing that comes with an error is not trusted") {
+    provider.listingExtras = mapOf(DocumentsContract.EXTRA_ERROR to "No connection")
+    check(runCatching { folder.list() }.isFailure)
+  }
+
   scenario("a loading folder is incomplete, and is watched once") {
-    provider.isLoading = true
+    provider.listingExtras = mapOf(DocumentsContract.EXTRA_LOADING to true)
     check(folder.list()["complete"] == false)
-    provider.isLoading = false
+    provider.listingExtras = emptyMap()
     check(folder.list()["complete"] == true)
     provider.listings.forEach { it.observer?.onChange(false) }
     check(changes == 1)
