@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ENGINE_SCENARIOS, patternScenarios, type Scenario } from '../../dev/native/kotlin/scenarios';
@@ -8,7 +8,8 @@ import { identifier } from '../../src/utils/formats/codeText';
 import { kotlinFormat } from '../../src/utils/formats/kotlin';
 import { makeEvents } from '../../src/utils/pattern/repair';
 import type { Design, EventDraft } from '../../src/utils/pattern/types';
-import { outputFolder, run, textOf, type Outcome } from './check';
+import { isInstalled, outputFolder, textOf, type Outcome } from './check';
+import { compileKotlin } from './kotlinc';
 
 const ENGINE = 'android/app/src/main/java/app/thrum/editor/haptics';
 const STAND_IN = 'dev/native/kotlin';
@@ -87,20 +88,15 @@ function play(jar: string, scenarios: Scenario[]): void {
 
 /** Compiles the exported Kotlin and the app's engine, and runs both against a recording stand-in. */
 export async function runKotlin(): Promise<Outcome> {
-  if (spawnSync('kotlinc', ['-version']).error) {
+  if (!isInstalled('kotlinc'))
     return { skipped: 'kotlinc is not on PATH, so no Kotlin was compiled or run.' };
-  }
   const designs = checkedDesigns();
   const scenarios = [...patternScenarios(designs), ...ENGINE_SCENARIOS];
   const folder = outputFolder('kotlin');
   for (const [index, source] of exportedSources(designs).entries()) {
     await writeFile(join(folder, `Export${index}.kt`), source);
   }
-  const jar = join(folder, 'check.jar');
-  // The language version is the app's, from android/build.gradle.
-  const options = ['-language-version', '2.1', '-Werror', '-include-runtime', '-d', jar];
-  run('kotlinc', [folder, ENGINE, STAND_IN, ...options]);
-  play(jar, scenarios);
+  play(compileKotlin([folder, ENGINE, STAND_IN], folder), scenarios);
   return {
     passed: `The engine, ${designs.length} exports and a set compiled, and matched their plans in ${scenarios.length} runs against the stand-in.`,
   };

@@ -89,8 +89,8 @@ class VibrationAttributes private constructor(val usage: Int) {
 class Vibrator {
   class EnvelopeEffectInfo(val maxSize: Int)
 
-  val envelopeEffectInfo: EnvelopeEffectInfo?
-    get() = if (areEnvelopeEffectsSupported()) EnvelopeEffectInfo(phone.maxEnvelopePoints) else null
+  val envelopeEffectInfo: EnvelopeEffectInfo
+    get() = since(36) { EnvelopeEffectInfo(phone.maxEnvelopePoints) }
 
   fun hasVibrator() = phone.hasVibrator
 

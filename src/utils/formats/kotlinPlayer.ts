@@ -17,7 +17,7 @@ const ENVELOPE = `// Android 16 and later: smooth ramps of intensity and sharpne
 fun envelopeEffect(): VibrationEffect? {
     if (Build.VERSION.SDK_INT < 36 || !vibrator.areEnvelopeEffectsSupported()) return null
     val points = envelope()
-    if (points.size !in 1..(vibrator.envelopeEffectInfo?.maxSize ?: 0)) return null
+    if (points.size !in 1..vibrator.envelopeEffectInfo.maxSize) return null
     val builder = VibrationEffect.BasicEnvelopeBuilder().setInitialSharpness(points[0].second)
     for ((intensity, sharpness, rampMs) in points) builder.addControlPoint(intensity, sharpness, rampMs)
     return builder.build()
