@@ -1,9 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { space } from '../theme/tokens';
+import { FormScroll } from '../ui/FormScroll';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useSheets } from './sheets';
 
 interface Props {
@@ -16,6 +18,8 @@ interface Props {
 
 export function SheetPage({ title, footer, isList, children }: PropsWithChildren<Props>): ReactNode {
   const { dismiss } = useSheets();
+  // A screen reader lands on the sheet's unnamed backdrop, which says nothing of what has opened.
+  useAnnouncement(title);
   return (
     <View style={styles.page} onAccessibilityEscape={dismiss}>
       <View style={[layout.row, styles.header]}>
@@ -24,18 +28,7 @@ export function SheetPage({ title, footer, isList, children }: PropsWithChildren
         </Text>
         <IconButton label="Close" icon="X" onPress={dismiss} />
       </View>
-      {isList ? (
-        children
-      ) : (
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          {children}
-        </ScrollView>
-      )}
+      {isList ? children : <FormScroll style={styles.content}>{children}</FormScroll>}
       {footer && <View style={styles.content}>{footer}</View>}
     </View>
   );

@@ -16,7 +16,8 @@ export const type = {
   body: { fontFamily: 'Inter-Regular', fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: 'Inter-Regular', fontSize: 13, lineHeight: 18 },
   number: { fontFamily: 'JetBrainsMono-Regular', fontSize: 14 },
-  code: { fontFamily: 'JetBrainsMono-Regular', fontSize: 12, lineHeight: 20, fontVariant: ['no-contextual'] },
+  // The font file has its ligatures taken out, as a phone cannot turn them off in code.
+  code: { fontFamily: 'JetBrainsMono-Regular', fontSize: 12, lineHeight: 20 },
   tick: { fontFamily: 'JetBrainsMono-Regular', fontSize: 11 },
 } satisfies Record<string, TextStyle>;
 

@@ -15,9 +15,9 @@ import { useTheme } from '../theme/ThemeProvider';
 import type { Size } from '../ui/useSize';
 import { useCamera } from './camera';
 import { Grid } from './Grid';
-import { LivePath, PathLayer } from './LivePath';
+import { LivePath } from './LivePath';
 import { DRAG_SLOP, useTouch } from './useTouch';
-import { usePinchZoom, wheelProps } from './zoom';
+import { wheelProps } from './wheel';
 
 interface Props extends Size {
   /** From time 0 to the event's end, with values from 0 to 1. */
@@ -62,7 +62,7 @@ export function CurveCanvas({
     return { time: round3(clamp(timeAt(x, view()), 0, duration)), value: valueAtY(y, frame) };
   }
 
-  const [touch, tap] = useTouch(camera, landed => {
+  const { touch, tap, pinch } = useTouch(camera, landed => {
     'worklet';
     const index = pointAt(landed, shown.get().points, view(), frame);
     if (index >= 0) return scheduleOnRN(onSelect, index);
@@ -108,7 +108,7 @@ export function CurveCanvas({
       scheduleOnRN(endGesture);
     },
   });
-  const gesture = useSimultaneousGestures(tap, pan, usePinchZoom(camera, touch));
+  const gesture = useSimultaneousGestures(tap, pan, pinch);
 
   const paths = useDerivedValue(() => {
     const now = { start: start.get(), scale: scale.get() };
@@ -126,11 +126,10 @@ export function CurveCanvas({
         role="group"
         aria-label="Curve"
         collapsable={false}
-        style={{ width, height, overflow: 'hidden', backgroundColor: theme.card }}
+        style={{ width, height, overflow: 'hidden' }}
         {...wheelProps(camera)}
       >
-        <Grid camera={camera} frame={frame} end={duration} />
-        <PathLayer width={width} height={height}>
+        <Grid camera={camera} frame={frame} end={duration}>
           <LivePath paths={paths} part="area" fill={color} fillOpacity={0.55} />
           <LivePath paths={paths} part="dots" stroke={color} strokeWidth={units(11)} strokeLinecap="round" />
           <LivePath
@@ -140,7 +139,7 @@ export function CurveCanvas({
             strokeWidth={units(18)}
             strokeLinecap="round"
           />
-        </PathLayer>
+        </Grid>
       </View>
     </GestureDetector>
   );

@@ -4,7 +4,7 @@ import { eventPaths } from '../../utils/timeline/eventPaths';
 import { units, type Frame } from '../../utils/timeline/frame';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Camera } from './camera';
-import { LivePath, PathLayer } from './LivePath';
+import { LivePath } from './LivePath';
 import type { Scratch } from './scratch';
 
 interface Props {
@@ -24,7 +24,7 @@ export const EventLayer = memo(function EventLayer({
     return eventPaths(events, selection, { start: start.get(), scale: scale.get() }, frame);
   });
   return (
-    <PathLayer width={frame.width} height={frame.height}>
+    <>
       <LivePath paths={paths} part="boxes" fill={theme.secondary} fillOpacity={0.13} />
       {theme.tints.map((color, tint) => (
         <LivePath
@@ -49,6 +49,6 @@ export const EventLayer = memo(function EventLayer({
         strokeWidth={units(8)}
         strokeLinecap="round"
       />
-    </PathLayer>
+    </>
   );
 });

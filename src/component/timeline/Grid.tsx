@@ -1,13 +1,16 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
 import type { Tempo } from '../../utils/pattern/types';
 import { backdropPath, type Backdrop } from '../../utils/timeline/backdropPath';
 import { units, type Frame } from '../../utils/timeline/frame';
 import { gridPath, rulerSteps, stepFor } from '../../utils/timeline/ruler';
 import { xOf } from '../../utils/timeline/viewport';
+import { layout } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Camera } from './camera';
-import { LivePath, PathLayer } from './LivePath';
+import { LivePath } from './LivePath';
 import { RulerLabels } from './RulerLabels';
 
 interface Props {
@@ -19,10 +22,14 @@ interface Props {
   backdrop?: Backdrop;
 }
 
-/** All that lies behind the events: the ruler, its lines and a sound's outline. */
-export const Grid = memo(function Grid({ camera, frame, end, tempo, backdrop }: Props): ReactNode {
+/**
+ * The ruler, its lines and a sound's outline. Its children are paths in `units`, drawn in the same
+ * picture, as a phone paints a whole bitmap for each.
+ */
+export function Grid({ camera, frame, end, tempo, backdrop, children }: PropsWithChildren<Props>): ReactNode {
   const theme = useTheme();
   const { start, scale } = camera;
+  const height = frame.height - frame.rulerTop;
   const steps = useMemo(() => rulerSteps(tempo), [tempo]);
   const paths = useDerivedValue(() => {
     const view = { start: start.get(), scale: scale.get() };
@@ -39,8 +46,13 @@ export const Grid = memo(function Grid({ camera, frame, end, tempo, backdrop }: 
     };
   });
   return (
-    <>
-      <PathLayer width={frame.width} height={frame.height}>
+    <View style={[layout.overlay, { top: frame.rulerTop, backgroundColor: theme.card }]}>
+      <Svg
+        width={frame.width}
+        height={height}
+        viewBox={`0 ${units(frame.rulerTop)} ${units(frame.width)} ${units(height)}`}
+        aria-hidden
+      >
         <LivePath paths={paths} part="minor" stroke={theme.raised} strokeWidth={units(1)} />
         <LivePath paths={paths} part="major" stroke={theme.line} strokeWidth={units(1)} />
         {backdrop && (
@@ -53,8 +65,9 @@ export const Grid = memo(function Grid({ camera, frame, end, tempo, backdrop }: 
           />
         )}
         <LivePath paths={paths} part="beyond" fill={theme.background} fillOpacity={0.7} />
-      </PathLayer>
+        {children}
+      </Svg>
       <RulerLabels camera={camera} frame={frame} steps={steps} tempo={tempo} />
-    </>
+    </View>
   );
-});
+}

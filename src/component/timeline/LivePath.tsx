@@ -1,10 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
-import Svg, { Path, type PathProps } from 'react-native-svg';
-import { units } from '../../utils/timeline/frame';
-import { layout } from '../theme/layout';
-import type { Size } from '../ui/useSize';
+import { Path, type PathProps } from 'react-native-svg';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -15,8 +11,7 @@ interface Props<Paths> extends PathProps {
   tint?: number;
 }
 
-/** One of a set of paths that are redrawn on the UI thread, with no render. */
-export function LivePath<Paths>({ paths, part, tint, ...props }: Props<Paths>): ReactNode {
+function UnmemoisedPath<Paths>({ paths, part, tint, ...props }: Props<Paths>): ReactNode {
   const animatedProps = useAnimatedProps(() => {
     const drawn = paths.get()[part];
     return { d: (tint === undefined ? (drawn as string) : (drawn as string[])[tint]) || 'M0 0' };
@@ -24,13 +19,5 @@ export function LivePath<Paths>({ paths, part, tint, ...props }: Props<Paths>): 
   return <AnimatedPath animatedProps={animatedProps} fill="none" {...props} />;
 }
 
-/** A layer for paths that are written in `units`. */
-export function PathLayer({ width, height, children }: PropsWithChildren<Size>): ReactNode {
-  return (
-    <View style={layout.overlay}>
-      <Svg width={width} height={height} viewBox={`0 0 ${units(width)} ${units(height)}`} aria-hidden>
-        {children}
-      </Svg>
-    </View>
-  );
-}
+/** One of a set of paths that are redrawn on the UI thread, with no render. */
+export const LivePath = memo(UnmemoisedPath) as typeof UnmemoisedPath;

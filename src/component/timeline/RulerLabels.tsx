@@ -59,7 +59,7 @@ export function RulerLabels({ camera, frame, steps, tempo }: Props): ReactNode {
     },
   );
   return (
-    <View style={[layout.overlay, { top: frame.rulerTop }]} aria-hidden testID="ruler">
+    <View style={layout.overlay} aria-hidden testID="ruler">
       {Array.from({ length: last - first + 1 }, (_, i) => first + i).map(index => {
         const time = round3(index * major);
         return <Label key={time} camera={camera} time={time} text={rulerLabel(index, major, tempo)} />;

@@ -13,8 +13,6 @@ import type { Transport } from '../../utils/playback/transport';
 import type { Backdrop } from '../../utils/timeline/backdropPath';
 import { frameOf } from '../../utils/timeline/frame';
 import { selectionAfterTap } from '../../utils/timeline/tap';
-import { layout } from '../theme/layout';
-import { useTheme } from '../theme/ThemeProvider';
 import type { Size } from '../ui/useSize';
 import { usePlayhead } from '../waveform/usePlayhead';
 import { useCamera } from './camera';
@@ -27,7 +25,7 @@ import { SelectionBox, type Corners } from './SelectionBox';
 import { useFraming, type Framing } from './useFraming';
 import { useTimelineDrag } from './useTimelineDrag';
 import { useTouch } from './useTouch';
-import { usePinchZoom, wheelProps } from './zoom';
+import { wheelProps } from './wheel';
 
 interface Props extends Arrangement, Size {
   ref?: Ref<Framing>;
@@ -74,7 +72,7 @@ export function Timeline({
   const corners = useSharedValue<Corners>(null);
   const lastTap = useSharedValue({ x: -width, y: 0 });
 
-  const [touch, tap] = useTouch(camera, ({ x, y, time }) => {
+  const { touch, tap, pinch } = useTouch(camera, ({ x, y, time }) => {
     'worklet';
     const snapped = Math.max(0, snapTo(time, grid));
     if (y < frame.rulerBottom) return scheduleOnRN(onSeek, clamp(snapped, 0, MAX_SECONDS));
@@ -89,7 +87,7 @@ export function Timeline({
     else scheduleOnRN(onAdd, snapped);
   });
   const drag = useTimelineDrag({ ...editing, touch, camera, frame, playhead, corners });
-  const gesture = useSimultaneousGestures(tap, drag, usePinchZoom(camera, touch));
+  const gesture = useSimultaneousGestures(tap, drag, pinch);
 
   // The view follows playback until the user touches it.
   const isPlaying = useSharedValue(false);
@@ -117,7 +115,6 @@ export function Timeline({
         style={{ width, height, overflow: 'hidden' }}
         {...wheelProps(camera)}
       >
-        <View style={[layout.overlay, { top: frame.rulerTop, backgroundColor: useTheme().card }]} />
         <LiveWaveform
           scratch={scratch}
           camera={camera}
@@ -131,9 +128,10 @@ export function Timeline({
           tempo={tempo}
           backdrop={backdrop}
           end={tempo?.loopBars ? Math.min(loopEnd, MAX_SECONDS) : MAX_SECONDS}
-        />
-        <EventLayer scratch={scratch} camera={camera} frame={frame} />
-        {isSelecting && <SelectionBox corners={corners} frame={frame} />}
+        >
+          <EventLayer scratch={scratch} camera={camera} frame={frame} />
+          {isSelecting && <SelectionBox corners={corners} />}
+        </Grid>
         <Playhead camera={camera} frame={frame} time={playhead} />
       </View>
     </GestureDetector>

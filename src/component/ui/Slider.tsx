@@ -61,8 +61,9 @@ export const Slider = memo(function Slider({
   }
 
   const pan = usePanGesture({
-    activeOffsetX: [-3, 3],
-    failOffsetY: [-12, 12],
+    // Equal, so that a slanted scroll of the panel does not change a value.
+    activeOffsetX: [-7, 7],
+    failOffsetY: [-7, 7],
     onUpdate: event => {
       'worklet';
       slideTo(event.x);
@@ -76,7 +77,7 @@ export const Slider = memo(function Slider({
     },
   });
   const tap = useTapGesture({
-    maxDistance: 10,
+    maxDistance: 7,
     maxDuration: 10_000,
     onActivate: event => {
       'worklet';
@@ -104,7 +105,8 @@ export const Slider = memo(function Slider({
       <View
         accessible
         tabIndex={0}
-        role="slider"
+        // VoiceOver can adjust it only under this older name for the slider role.
+        accessibilityRole="adjustable"
         aria-label={label}
         // Phones take only whole numbers here; the text is what gets spoken.
         aria-valuemin={0}

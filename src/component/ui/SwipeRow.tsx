@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { choose, type MenuItem } from '../sheet/Menu';
 import { useSheets } from '../sheet/sheets';
@@ -68,8 +68,8 @@ export function SwipeRow({
       onSwipeableWillOpen={() => setOpenId(id)}
       onSwipeableWillClose={() => setOpenId(null)}
     >
-      {/* Once the row slides, letting go of it is no press. */}
-      <View style={openId === id && styles.untouchable}>{children}</View>
+      {/* A browser would take letting go of a slid row for a click. */}
+      <View style={Platform.OS === 'web' && openId === id && styles.untouchable}>{children}</View>
     </Swipeable>
   );
 }

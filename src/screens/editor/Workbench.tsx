@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../component/theme/layout';
 import { READABLE_WIDTH, space } from '../../component/theme/tokens';
@@ -13,24 +13,34 @@ interface Props {
 /** The toolbar, a full inspector and the transport bar. */
 const CONTROLS_HEIGHT = 392;
 const LEAST_CANVAS = 184;
-/** Only a keyboard leaves less than this. The field being typed in then gets the room. */
-const CRAMPED_HEIGHT = 440;
+const LEAST_KEYBOARD = 120;
 const LEAST_FOR_TRANSPORT = 330;
 
 /** A canvas over its tools. The canvas is sized by the screen alone, so it holds still as panels change. */
 export function Workbench({ renderCanvas, toolbar, children }: PropsWithChildren<Props>): ReactNode {
   const [{ width, height }, onLayout] = useSize();
+  const [hasFocus, setHasFocus] = useState(false);
+  const [roomiest, setRoomiest] = useState({ width, height });
+  if (width !== roomiest.width || height > roomiest.height) setRoomiest({ width, height });
+  // With a keyboard up, the field being typed in gets the canvas's room.
+  const isTyping = hasFocus && height < roomiest.height - LEAST_KEYBOARD;
   const canvasHeight = Math.round(Math.max(LEAST_CANVAS, Math.min(height - CONTROLS_HEIGHT, width * 0.92)));
   return (
     <View style={layout.fill} onLayout={onLayout}>
       {width > 0 && (
         <>
-          <View style={height < CRAMPED_HEIGHT && styles.hidden}>
+          <View style={isTyping && styles.hidden}>
             {renderCanvas({ width, height: canvasHeight })}
             <View style={[styles.column, layout.row, styles.toolbar]}>{toolbar}</View>
           </View>
-          <View style={[styles.column, styles.panel]}>{children}</View>
-          <View style={[styles.column, height < LEAST_FOR_TRANSPORT && styles.hidden]}>
+          <View
+            style={[styles.column, styles.panel]}
+            onFocus={() => setHasFocus(true)}
+            onBlur={() => setHasFocus(false)}
+          >
+            {children}
+          </View>
+          <View style={[styles.column, isTyping && height < LEAST_FOR_TRANSPORT && styles.hidden]}>
             <TransportBar />
           </View>
         </>

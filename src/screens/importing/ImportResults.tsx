@@ -9,7 +9,6 @@ import { Chip } from '../../component/ui/Chip';
 import { Icon } from '../../component/ui/Icon';
 import { CARD_SHAPE_HEIGHT } from '../../component/ui/PatternCard';
 import { Text } from '../../component/ui/Text';
-import { useAnnouncement } from '../../component/ui/useAnnouncement';
 import { Waveform } from '../../component/waveform/Waveform';
 import { useAppSelector } from '../../redux/hooks';
 import type { FileResult } from '../../redux/importing/slice';
@@ -71,7 +70,7 @@ export function ImportResults({ results }: { results: FileResult[] }): ReactNode
     added === 0
       ? 'Nothing was added'
       : `Added ${countOf(added, 'pattern')}${refused.length > 0 ? `, refused ${countOf(refused.length, 'file')}` : ''}`;
-  useAnnouncement(title);
+
   return (
     <SheetPage title={title} isList footer={<Button label="Done" kind="primary" onPress={close} />}>
       <FlatList

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { layout } from '../../component/theme/layout';
 import { Button } from '../../component/ui/Button';
 import { Chip } from '../../component/ui/Chip';
@@ -9,6 +10,17 @@ import { useAppNavigation } from '../routes';
 
 export function PickBar({ ids, onDone }: { ids: string[]; onDone(): void }): ReactNode {
   const navigation = useAppNavigation();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onDone();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onDone]),
+  );
 
   function compare(): void {
     onDone();

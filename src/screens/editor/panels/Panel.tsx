@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../component/theme/layout';
 import { space } from '../../../component/theme/tokens';
+import { FormScroll } from '../../../component/ui/FormScroll';
 import { Card } from '../../../component/ui/Surface';
 
 /** The card under the timeline. Its content scrolls where the screen is short. */
@@ -9,14 +10,7 @@ export function Panel({ header, children }: PropsWithChildren<{ header?: ReactNo
   return (
     <Card style={styles.panel}>
       {header && <View style={[layout.row, panelHeader]}>{header}</View>}
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        persistentScrollbar
-      >
-        {children}
-      </ScrollView>
+      <FormScroll style={styles.content}>{children}</FormScroll>
     </Card>
   );
 }
