@@ -1,11 +1,10 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { round3 } from '../../utils/pattern/precision';
 import type { Tempo } from '../../utils/pattern/types';
 import type { Frame } from '../../utils/timeline/frame';
-import { rulerLabel, stepFor, type RulerStep } from '../../utils/timeline/ruler';
+import { LABEL_ROOM, rulerLabel, stepFor, type RulerStep } from '../../utils/timeline/ruler';
 import { timeAt, xOf } from '../../utils/timeline/viewport';
 import { layout } from '../theme/layout';
 import { Text } from '../ui/Text';
@@ -15,14 +14,22 @@ const LABEL_WIDTH = 26;
 
 interface LabelProps {
   camera: Camera;
-  time: number;
+  /** Null while it is spare. */
+  time: number | null;
   text: string;
 }
 
 const Label = memo(function Label({ camera: { start, scale }, time, text }: LabelProps): ReactNode {
-  const placed = useAnimatedStyle(() => ({
-    transform: [{ translateX: xOf(time, { start: start.get(), scale: scale.get() }) }],
-  }));
+  const at = useSharedValue(time);
+  useLayoutEffect(() => at.set(time), [at, time]);
+  const placed = useAnimatedStyle(() => {
+    const shown = at.get();
+    return {
+      transform: [
+        { translateX: shown === null ? 0 : xOf(shown, { start: start.get(), scale: scale.get() }) },
+      ],
+    };
+  });
   return (
     <Animated.View style={[styles.label, placed]}>
       <Text variant="tick" color="secondary" maxFontSizeMultiplier={1.2}>
@@ -39,9 +46,10 @@ interface Props {
   tempo?: Tempo;
 }
 
-/** Labels move on the UI thread, and render only when one enters or leaves the view. */
+/** A fixed set of labels that move on the UI thread. One that leaves the view is reused for the next. */
 export function RulerLabels({ camera, frame, steps, tempo }: Props): ReactNode {
   const { start, scale } = camera;
+  const slots = Math.ceil(frame.width / LABEL_ROOM) + 1;
   const [{ major, first, last }, setVisible] = useState({ major: 1, first: 0, last: -1 });
   useAnimatedReaction(
     () => {
@@ -60,9 +68,13 @@ export function RulerLabels({ camera, frame, steps, tempo }: Props): ReactNode {
   );
   return (
     <View style={layout.overlay} aria-hidden testID="ruler">
-      {Array.from({ length: last - first + 1 }, (_, i) => first + i).map(index => {
-        const time = round3(index * major);
-        return <Label key={time} camera={camera} time={time} text={rulerLabel(index, major, tempo)} />;
+      {Array.from({ length: slots }, (_, slot) => {
+        const index = slot + slots * Math.ceil((first - slot) / slots);
+        return index > last ? (
+          <Label key={slot} camera={camera} time={null} text="" />
+        ) : (
+          <Label key={slot} camera={camera} time={index * major} text={rulerLabel(index, major, tempo)} />
+        );
       })}
     </View>
   );

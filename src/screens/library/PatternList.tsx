@@ -51,6 +51,7 @@ export function PatternList({ query, folder, picked, scrollOffset, onPress }: Pr
       ref={list}
       data={rows}
       extraData={picked}
+      drawDistance={160}
       keyExtractor={summary => summary.id}
       renderItem={({ item }) => (
         <PatternRow summary={item} isPicked={picked?.includes(item.id)} onPress={onPress} />

@@ -3,9 +3,9 @@ import type { HapticEvent } from '../pattern/types';
 import { curveArea } from './curvePaths';
 import { HANDLE_OFFSET, handleY, REACH, units, yOf, type Frame } from './frame';
 import { pathPerTint, tintOf } from './tints';
-import { xOf, type Viewport } from './viewport';
+import { timeAt, xOf, type Viewport } from './viewport';
 
-export interface EventPaths {
+interface EventPaths {
   /** A path per tint. */
   ticks: string[];
   bars: string[];
@@ -22,10 +22,8 @@ const SOFT_HEAD = 'm-9 -20q9 -9 18 0l11 11q9 9 0 18l-11 11q-9 9 -18 0l-11 -11q-9
 const SHARP_HEAD = 'm0 -30l30 30l-30 30l-30 -30z';
 const RING = 'm-44 0a44 44 0 0 1 88 0a44 44 0 0 1 -88 0';
 
-function box(left: number, right: number, top: number, floor: number): string {
-  'worklet';
-  return `M${left} ${floor}V${top}H${right}V${floor}z`;
-}
+/** With less width than this for each event, heads and outlines would only hide one another. */
+const DETAIL_ROOM = 5;
 
 export function eventPaths(
   events: readonly HapticEvent[],
@@ -35,33 +33,40 @@ export function eventPaths(
 ): EventPaths {
   'worklet';
   const paths = { ticks: pathPerTint(), bars: pathPerTint(), boxes: '', selection: '', handle: '' };
+  const [from, to] = [timeAt(-REACH, view), timeAt(frame.width + REACH, view)];
+  const visible = events.filter(event => event.time <= to && event.time + event.duration >= from);
+  const isCrowded = visible.length * DETAIL_ROOM > frame.width;
+  const marksLightly = isCrowded && selection.length > 1;
   const chosen = new Set(selection);
   const floor = units(frame.floor);
-  for (const event of events) {
+
+  for (const event of visible) {
     const x = xOf(event.time, view);
-    const endX = x + event.duration * view.scale;
-    if (endX < -REACH || x > frame.width + REACH) continue;
     const left = units(x);
-    const top = units(yOf(event.intensity, frame));
+    const right = units(x + event.duration * view.scale);
+    const y = yOf(event.intensity, frame);
+    const top = units(y);
     const tint = tintOf(event.sharpness);
+    let outline: string;
 
     if (event.type === 'transient') {
       const head = event.sharpness < 1 / 3 ? ROUND_HEAD : event.sharpness < 2 / 3 ? SOFT_HEAD : SHARP_HEAD;
-      paths.ticks[tint] += `M${left} ${top}h6V${floor}h-12V${top}z${head}`;
-      if (chosen.has(event.id)) paths.selection += `M${left} ${top}${RING}`;
-      continue;
+      paths.ticks[tint] += isCrowded
+        ? `M${left - 3} ${top}h6V${floor}h-6z`
+        : `M${left} ${top}h6V${floor}h-12V${top}z${head}`;
+      outline = `M${left} ${top}${RING}`;
+    } else {
+      const points = intensityPoints(event);
+      outline = `M${left} ${floor}V${top}H${right}V${floor}z`;
+      paths.bars[tint] += points ? curveArea(points, event.time, frame.floor - y, view, frame) : outline;
+      if (points && !isCrowded) paths.boxes += outline;
     }
 
-    const outline = box(left, units(endX), top, floor);
-    const points = intensityPoints(event);
-    paths.bars[tint] += points
-      ? curveArea(points, event.time, frame.floor - yOf(event.intensity, frame), view, frame)
-      : outline;
-    if (points) paths.boxes += outline;
     if (!chosen.has(event.id)) continue;
-    paths.selection += outline;
-    if (selection.length === 1)
-      paths.handle = `M${units(endX + HANDLE_OFFSET)} ${units(handleY(event.intensity, frame) - 14)}v${units(28)}`;
+    paths.selection += marksLightly ? `M${left - 6} ${top}H${right + 6}` : outline;
+    if (selection.length === 1 && event.type === 'continuous') {
+      paths.handle = `M${right + units(HANDLE_OFFSET)} ${units(handleY(event.intensity, frame) - 14)}v${units(28)}`;
+    }
   }
   return paths;
 }

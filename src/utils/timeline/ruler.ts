@@ -9,7 +9,7 @@ export interface RulerStep {
   minor: number;
 }
 
-const LABEL_ROOM = 46;
+export const LABEL_ROOM = 46;
 
 const CLOCK_STEPS: RulerStep[] = [0.01, 0.1, 1, 10].flatMap(power => [
   { major: power, minor: power / 2 },

@@ -114,10 +114,10 @@ export async function drive(page) {
       const labels = await page.evaluate(async () => {
         const read = () =>
           JSON.stringify(
-            [...document.querySelectorAll('[data-testid=ruler] > *')].map(label => [
-              label.innerText,
-              label.getBoundingClientRect().x,
-            ]),
+            [...document.querySelectorAll('[data-testid=ruler] > *')]
+              .filter(label => label.innerText)
+              .map(label => [label.innerText, label.getBoundingClientRect().x])
+              .sort((a, b) => a[1] - b[1]),
           );
         let [last, still] = ['', 0];
         while (still < 4 || last === '[]') {
