@@ -13,12 +13,6 @@ const ENTITLEMENTS = {
   'com.apple.developer.icloud-container-identifiers': CONTAINER,
   'com.apple.developer.ubiquity-container-identifiers': CONTAINER,
 };
-/** Never shown. App Store Connect wants them because libraries refer to these APIs (ITMS-90683). */
-const PURPOSE_STRINGS = [
-  'NSLocationWhenInUseUsageDescription',
-  'NSMicrophoneUsageDescription',
-  'NSPhotoLibraryUsageDescription',
-];
 
 function phaseProblems(
   phase: PBXSourcesBuildPhase | PBXResourcesBuildPhase | null,
@@ -46,9 +40,8 @@ function infoProblems(fonts: string[]): string[] {
     ...fonts
       .filter(font => !info.UIAppFonts.includes(basename(font)))
       .map(font => `Info.plist lacks ${font}`),
-    ...PURPOSE_STRINGS.filter(key => !info[key]).map(key => `Info.plist lacks ${key}`),
     ...Object.keys(info)
-      .filter(key => /UsageDescription$|^UIBackgroundModes$/.test(key) && !PURPOSE_STRINGS.includes(key))
+      .filter(key => /UsageDescription$|^UIBackgroundModes$/.test(key))
       .map(key => `Info.plist has ${key}, but Thrum uses no permission or background mode`),
     ...['AppIcon.appiconset', `${UIColorName}.colorset`, `${UIImageName}.imageset`].flatMap(missingImages),
   ];
