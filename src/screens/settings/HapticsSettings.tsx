@@ -23,7 +23,10 @@ const TIPS: Record<EngineCapabilities['kind'], Tip[]> = {
     ['Hold the phone, and raise the intensity', 'A soft event is easy to miss on a desk or in a thick case.'],
   ],
   android: [
-    ['Turn on media vibration', "In the phone's settings: Sound and vibration, Vibration and haptics."],
+    [
+      'Turn on media vibration',
+      "In the phone's settings: Sound and vibration, Vibration and haptics. On Android 12 or earlier, turn on Touch feedback too.",
+    ],
     ['Turn off Battery Saver', 'It silences vibration on many phones, as can Do Not Disturb.'],
     ['Hold the phone, and raise the intensity', 'A soft event is easy to miss on a desk or in a thick case.'],
   ],
