@@ -10,6 +10,7 @@ const ROUND_HZ = 70;
 const SHARP_HZ = 5000;
 /** No one band counts for more than 13 dB. */
 const MAX_RISE = 20;
+const TREBLE_HZ = 3000;
 
 /** The first bin of each band, and the end of the last. The lowest two bins hold any constant offset. */
 export const BAND_EDGES = [2];
@@ -19,6 +20,7 @@ for (let edge = 2; edge < FFT_SIZE / 2; BAND_EDGES.push(edge)) {
 
 const WIDTHS = BAND_EDGES.slice(1).map((edge, band) => edge - BAND_EDGES[band]);
 export const BANDS = WIDTHS.length;
+const FIRST_TREBLE_BAND = BAND_EDGES.findIndex(edge => (edge * SAMPLE_RATE) / FFT_SIZE >= TREBLE_HZ);
 
 // A narrow band wavers more by chance, so it has to rise further and counts for less.
 const MARGINS = WIDTHS.map(width => Math.exp(0.6 / Math.sqrt(width)));
@@ -30,9 +32,9 @@ const BRIGHTNESS = WIDTHS.map((width, band) => {
   return Math.log(hertz / ROUND_HZ) / Math.log(SHARP_HZ / ROUND_HZ);
 });
 
-export function powerOf(frame: Frame): number {
+export function powerOf(frame: Frame, firstBand: number = 0): number {
   let power = 0;
-  for (let band = 0; band < BANDS; band++) power += frame[band];
+  for (let band = firstBand; band < BANDS; band++) power += frame[band];
   return power;
 }
 
@@ -60,4 +62,10 @@ export function riseOver(before: Frame, frame: Frame, floor: number): number {
     if (rise > 1) sum += WEIGHTS[band] * Math.log(Math.min(MAX_RISE, rise));
   }
   return sum / TOTAL_WEIGHT;
+}
+
+/** The flux of the treble as one band. It hears a hi-hat in a snare's hiss, which no narrow band can. */
+export function trebleRiseOver(before: Frame, frame: Frame, floor: number): number {
+  const treble = (of: Frame): number => powerOf(of, FIRST_TREBLE_BAND) + floor * (BANDS - FIRST_TREBLE_BAND);
+  return Math.log(clamp(treble(frame) / treble(before), 1, MAX_RISE));
 }

@@ -1,7 +1,7 @@
 import type { Job } from '../job';
 import { clamp } from '../pattern/precision';
 import { attackTime } from './attackTime';
-import { brightnessOf, ceilingOf, powerOf, riseOver, type Frame } from './bands';
+import { brightnessOf, ceilingOf, powerOf, riseOver, trebleRiseOver, type Frame } from './bands';
 import { peakOf } from './sound';
 import { FRAME_SECONDS, type Spectrum } from './spectrum';
 
@@ -31,6 +31,10 @@ const CLEAR = 2;
 const FLOOR = 1e-6;
 const LEAST_FLUX = 0.032;
 const FLUX_OVER_USUAL = 4;
+/** 1.3 dB. */
+const LEAST_TREBLE_RISE = 0.3;
+const RISE_OVER_RIPPLE = 2;
+const TREBLE_WEIGHT = 0.5;
 /** Where loudness holds within 2 dB, only a great change of colour is a hit. */
 const STEADY_RATIO = 1.6;
 const LEAST_STEADY_FLUX = 0.5;
@@ -50,6 +54,13 @@ function usualFlux(flux: Float32Array, t: number): number {
 function isPeak(flux: Float32Array, t: number): boolean {
   for (let k = 1; k <= PEAK_REACH; k++) if (flux[t - k] >= flux[t] || flux[t + k] > flux[t]) return false;
   return true;
+}
+
+/** The treble ripples by chance, and in each cycle of a low buzz, so a rise counts by how far it tops that. */
+function overRipple(rises: Float32Array, t: number): number {
+  const last = Math.max(0, t - CLEAR);
+  const ripple = peakOf(rises.subarray(Math.max(0, last - MEMORY), last));
+  return Math.max(0, rises[t] - Math.max(LEAST_TREBLE_RISE, RISE_OVER_RIPPLE * ripple));
 }
 
 function isSteady(powers: Float32Array, t: number): boolean {
@@ -76,11 +87,14 @@ export function* findOnsets(samples: Float32Array, { frames, powers }: Spectrum)
   const ceilingBefore = (t: number, count: number): Frame =>
     ceilingOf(t < count ? [background, ...frames.slice(0, Math.max(0, t))] : frames.slice(t - count, t));
   const ceilingFrom = (t: number): Frame => ceilingOf(frames.slice(t, t + PEAK_REACH));
+  const bandFluxAt = (t: number): number => riseOver(ceilingBefore(t, MEMORY), frames[t], floor);
 
   // A very short sound has silence for its surroundings.
   const flux = new Float32Array(Math.max(frames.length, SURROUNDINGS));
+  const trebleRises = new Float32Array(frames.length);
   for (let t = 0; t < frames.length; t++) {
-    flux[t] = riseOver(ceilingBefore(t, MEMORY), frames[t], floor);
+    trebleRises[t] = trebleRiseOver(frames[t - CLEAR] ?? frames[t], frames[t], floor);
+    flux[t] = bandFluxAt(t) + TREBLE_WEIGHT * overRipple(trebleRises, t);
     yield t / frames.length / 2;
   }
 
@@ -92,13 +106,14 @@ export function* findOnsets(samples: Float32Array, { frames, powers }: Spectrum)
     const added = ceilingFrom(t).map((power, band) => Math.max(0, power - before[band]));
     const power = powerOf(added);
 
+    const [heard, least] = isSteady(powers, t) ? [bandFluxAt(t), LEAST_STEADY_FLUX] : [flux[t], LEAST_FLUX];
+
     // A louder sound that is cut, here or by the file's start, clicks. Only what outlasts that is a hit.
     const cut =
       frames[t - CLEAR]?.map((was, band) => (was > CUT_RATIO * after[band] ? was : 0)) ?? background;
     const lasting = riseOver(before, frames[t + CLEAR] ?? before, floor);
-    const rise = powerOf(cut) > power ? Math.min(flux[t], lasting) : flux[t];
+    const rise = powerOf(cut) > power ? Math.min(heard, lasting) : heard;
 
-    const least = isSteady(powers, t) ? LEAST_STEADY_FLUX : LEAST_FLUX;
     const clarity = rise / (least + FLUX_OVER_USUAL * usualFlux(flux, t));
     if (clarity >= MIN_CLARITY && power > floor) {
       onsets.push({

@@ -59,6 +59,14 @@ test('a tap takes its time, strength and sharpness from its hit, from time 0 on'
   expect(high.sharpness).toBeGreaterThan(0.9);
 });
 
+test('a soft hi-hat is mostly heard in the hiss of a snare', () => {
+  const hiss = (time, level, decay) => (time < 0 ? 0 : level * (random() - 0.5) * Math.exp(-time / decay));
+  const beat = time => hiss(time, 1, 0.08) + hiss(time - 0.12, 0.38, 0.025);
+  const hats = Array.from({ length: 20 }, (_, i) => i / 2 + 0.12);
+  const taps = tapTimes(soundOf(time => beat(time % 0.5), 10, 16000));
+  expect(matchHits(hats, taps).length).toBeGreaterThanOrEqual(17);
+});
+
 test('a click of a few milliseconds is a tap', () => {
   for (const seconds of [0.005, 0.02, 0.05]) expect(tapTimes(soundOf(knock(0, 2000), seconds))).toEqual([0]);
 });
