@@ -1,8 +1,9 @@
 import { tidyCurve } from '../pattern/curve';
 import { DEFAULT_ENVELOPE } from '../pattern/envelope';
-import { clamp, round3 } from '../pattern/precision';
+import { mapValues } from '../pattern/levels';
+import { round3 } from '../pattern/precision';
 import type { CurvePoint, HapticEvent } from '../pattern/types';
-import { cornersOf, isFlat, mapValues } from './curves';
+import { cornersOf, isFlat } from './curves';
 
 /** A stretch of continuous vibration as the levels that are felt, 0 to 1, at times from its start. */
 export interface Buzz {
@@ -33,21 +34,4 @@ export function buzzEvent({ time, duration, intensity, sharpness }: Buzz): Hapti
     event.sharpnessCurve = tidyCurve(shifts, duration, -1);
   }
   return event;
-}
-
-/** The sharpness that is felt when a curve adds to `base`, with a corner wherever the sum is clamped. */
-export function feltSharpness(base: number, shifts: readonly CurvePoint[]): CurvePoint[] {
-  const sums = mapValues(shifts, shift => base + shift);
-  const points = [sums[0]];
-  for (let i = 1; i < sums.length; i++) {
-    const from = sums[i - 1];
-    const to = sums[i];
-    for (const edge of from.value < to.value ? [0, 1] : [1, 0]) {
-      const share = (edge - from.value) / (to.value - from.value);
-      const time = round3(from.time + share * (to.time - from.time));
-      if (time > from.time && time < to.time) points.push({ time, value: edge });
-    }
-    points.push(to);
-  }
-  return mapValues(points, value => clamp(value, 0, 1));
 }

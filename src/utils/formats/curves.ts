@@ -9,17 +9,6 @@ const TOLERANCE = 0.002;
 const ROUNDING_ERROR = 0.0005;
 const INSTANT = 1e-7;
 
-export function steady(value: number, duration: number): CurvePoint[] {
-  return [0, duration].map(time => ({ time, value }));
-}
-
-export function mapValues(
-  points: readonly CurvePoint[],
-  convert: (value: number, time: number) => number,
-): CurvePoint[] {
-  return points.map(({ time, value }) => ({ time, value: convert(value, time) }));
-}
-
 /** Ordered by time, in whole milliseconds. Those at one time keep their order. */
 export function inTimeOrder<Timed extends { time: number }>(items: readonly Timed[]): Timed[] {
   return [...items].sort((a, b) => a.time - b.time).map(item => ({ ...item, time: round3(item.time) }));

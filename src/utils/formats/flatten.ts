@@ -1,9 +1,9 @@
+import { feltSharpness, mapValues, steady } from '../pattern/levels';
 import { eventEnd } from '../pattern/measure';
 import { intensityPoints, sharpnessPoints } from '../pattern/shape';
 import type { HapticEvent } from '../pattern/types';
-import { mixEvents } from '../playback/coreHaptics/mix';
-import { feltSharpness, type Buzz } from './buzz';
-import { mapValues, steady } from './curves';
+import { mixEvents } from '../playback/mix/mixEvents';
+import type { Buzz } from './buzz';
 
 /** The continuous events, in runs that overlap one another. */
 function overlapGroups(events: readonly HapticEvent[]): HapticEvent[][] {

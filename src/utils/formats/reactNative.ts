@@ -1,9 +1,9 @@
 import { DEFAULT_ENVELOPE } from '../pattern/envelope';
 import { round3 } from '../pattern/precision';
 import type { EventType } from '../pattern/types';
-import { buzzSharpness } from '../playback/android/buzz';
 import { cutSteps, trackSteps, type Step } from '../playback/android/steps';
 import { makeTrack, type Track } from '../playback/android/track';
+import { buzzSharpness } from '../playback/mix/samples';
 import { identifier } from './codeText';
 import { crowdedTapsLoss, steppedFadesLoss, tapsOverBuzzLoss } from './motorRendition';
 import { titleText } from './sourceLayout';
@@ -30,7 +30,7 @@ function entryOf(type: EventType, { fromMs, toMs }: Step, intensity: number, sha
  * transient 50 ms unless told otherwise, so only flat entries that never overlap keep their timing.
  */
 function entriesOf(track: Track): Entry[] {
-  const sharpness = buzzSharpness(track.bars, track.levels);
+  const sharpness = buzzSharpness(track.bars, track.levels.length);
   return trackSteps(track, () => INTENSITY_TOLERANCE).flatMap(step => {
     const intensity = round3(step.level);
     if (step.tap) return [entryOf('transient', step, intensity, step.tap.sharpness)];

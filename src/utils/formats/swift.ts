@@ -4,7 +4,7 @@ import { round3 } from '../pattern/precision';
 import { orderEvents } from '../pattern/repair';
 import type { Design, HapticEvent } from '../pattern/types';
 import { arrangeEvents, mixNotice } from '../playback/coreHaptics/arrange';
-import { mixEvents } from '../playback/coreHaptics/mix';
+import { mixEvents } from '../playback/mix/mixEvents';
 import { planCoreHaptics } from '../playback/coreHaptics/plan';
 import type { Layer, PlannedCurve, PlannedEvent } from '../playback/coreHaptics/types';
 import { countOf, decimals } from '../words';

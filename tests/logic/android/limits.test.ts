@@ -4,7 +4,7 @@ import { playLength } from '../../../src/utils/pattern/measure';
 import { round3, toMs } from '../../../src/utils/pattern/precision';
 import { sampleContinuous } from '../../../src/utils/pattern/sampling';
 import { sliceEvents } from '../../../src/utils/pattern/slice';
-import { buzzSharpness } from '../../../src/utils/playback/android/buzz';
+import { buzzSharpness } from '../../../src/utils/playback/mix/samples';
 import { planAndroid } from '../../../src/utils/playback/android/plan';
 import { makeTrack } from '../../../src/utils/playback/android/track';
 import { anyPattern, feltTaps, spans } from './support';
@@ -104,8 +104,8 @@ test('the buzz is the mix that is drawn', () => {
       const { bars, levels } = makeTrack(events);
       const { intensity, sharpness } = drawn(events, levels.length);
       expect(levels.findIndex((level, ms) => Math.abs(level - intensity[ms]) > 1e-5)).toBe(-1);
-      // Sharpness is mixed from fewer points, and matters as much as the buzz is strong.
-      const errors = buzzSharpness(bars, levels).map((mean, ms) => Math.abs(mean - sharpness[ms]) * levels[ms]);
+      // Sharpness matters as much as the buzz is strong.
+      const errors = buzzSharpness(bars, levels.length).map((mean, ms) => Math.abs(mean - sharpness[ms]) * levels[ms]);
       expect(sum(errors)).toBeLessThanOrEqual(0.5 + 0.01 * sum(levels));
     }),
   );

@@ -5,7 +5,7 @@ import { makeEvents } from '../../../src/utils/pattern/repair';
 import { sampleContinuous } from '../../../src/utils/pattern/sampling';
 import { sliceEvents } from '../../../src/utils/pattern/slice';
 import { mixNotice } from '../../../src/utils/playback/coreHaptics/arrange';
-import { mixEvents } from '../../../src/utils/playback/coreHaptics/mix';
+import { mixEvents } from '../../../src/utils/playback/mix/mixEvents';
 import { planCoreHaptics } from '../../../src/utils/playback/coreHaptics/plan';
 import disabledEnvelope from '../../fixtures/awkward/disabled-envelope.json';
 import tapsAndFade from '../../fixtures/awkward/taps-in-and-after-fade.json';

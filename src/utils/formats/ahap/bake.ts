@@ -1,10 +1,11 @@
 import { valueAt } from '../../pattern/curve';
+import { feltSharpness, mapValues, steady } from '../../pattern/levels';
 import { MAX_SECONDS } from '../../pattern/limits';
 import { eventEnd } from '../../pattern/measure';
 import { clamp, round3 } from '../../pattern/precision';
 import type { CurvePoint } from '../../pattern/types';
-import { buzzEvent, feltSharpness } from '../buzz';
-import { inTimeOrder, mapValues, refineCurve, sliceUpTo, steady } from '../curves';
+import { buzzEvent } from '../buzz';
+import { inTimeOrder, refineCurve, sliceUpTo } from '../curves';
 import type { FileEvent } from '../reading/parts';
 import type { Report } from '../reading/report';
 import { isLeftMuted } from './control';

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { stage, type Job } from '../../job';
 import { valueAt } from '../../pattern/curve';
+import { mapValues } from '../../pattern/levels';
 import { round3 } from '../../pattern/precision';
 import type { CurvePoint } from '../../pattern/types';
 import { Refusal } from '../../refusal';
 import { buzzEvent } from '../buzz';
-import { inTimeOrder, mapValues, refineCurve, sliceUpTo } from '../curves';
+import { inTimeOrder, refineCurve, sliceUpTo } from '../curves';
 import {
   anything,
   list,

@@ -1,10 +1,11 @@
 import { valueAt } from '../../pattern/curve';
+import { mapValues, steady } from '../../pattern/levels';
 import { round3 } from '../../pattern/precision';
 import { orderEvents } from '../../pattern/repair';
 import type { CurvePoint, HapticEvent } from '../../pattern/types';
 import { countOf } from '../../words';
 import { buzzEvent, type Buzz } from '../buzz';
-import { mapValues, refineCurve, steady } from '../curves';
+import { refineCurve } from '../curves';
 import { flatten, flatteningLosses, transientsOf } from '../flatten';
 import type { ExportFormat } from '../types';
 

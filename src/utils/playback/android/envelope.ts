@@ -1,6 +1,6 @@
 import { pointCount } from '../../pattern/measure';
 import { clamp, round3 } from '../../pattern/precision';
-import { buzzSharpness } from './buzz';
+import { buzzSharpness } from '../mix/samples';
 import { duckedLevel } from './steps';
 import type { Track } from './track';
 import type { EnvelopeEffect } from './types';
@@ -63,7 +63,7 @@ function furthestSample(levels: Float32Array, from: Point, toMs: number): number
 
 /** Starts with the silence at 0. Stops following the buzz once it has more than `maxPoints` after that. */
 function tracePoints({ taps, bars, levels }: Track, maxPoints: number): Point[] {
-  const sharpness = buzzSharpness(bars, levels);
+  const sharpness = buzzSharpness(bars, levels.length);
   const points: Point[] = [{ atMs: 0, intensity: 0, sharpness: sharpness[0] }];
   const last = (): Point => points[points.length - 1];
 

@@ -1,7 +1,7 @@
 import { playLength } from '../../pattern/measure';
 import { clamp, round3, toMs } from '../../pattern/precision';
 import type { HapticEvent } from '../../pattern/types';
-import { buzzLevels } from './buzz';
+import { buzzLevels } from '../mix/samples';
 
 const ROUND_TAP_MS = 36;
 const SHARP_TAP_MS = 20;

@@ -1,10 +1,11 @@
 import { chunks } from '../../chunks';
+import { steady } from '../../pattern/levels';
 import { round3 } from '../../pattern/precision';
 import { intensityPoints, sharpnessPoints } from '../../pattern/shape';
 import type { HapticEvent } from '../../pattern/types';
+import { mixEvents } from '../mix/mixEvents';
 import { arrangeEvents } from './arrange';
 import { chainCurve } from './chain';
-import { mixEvents } from './mix';
 import type { CoreHapticsPass, Layer, PlannedCurve, PlannedEvent } from './types';
 
 /** Longer patterns are reported to lose events. Apple publishes no limit, so this is a precaution. */
@@ -23,7 +24,7 @@ function planCurves(events: HapticEvent[]): PlannedCurve[] {
       const own = pointsOf(event);
       if (!own && held === neutral) continue;
       // A control keeps its last value, so an event with no curve of its own needs it set back.
-      const points = own ?? [0, event.duration].map(time => ({ time, value: neutral }));
+      const points = own ?? steady(neutral, event.duration);
       for (const link of chainCurve(event.time, points, round3)) curves.push({ parameter, ...link });
       held = points[points.length - 1].value;
     }
