@@ -9,9 +9,10 @@ Formats: ${EXPORT_FORMATS.map(format => format.id).join(' ')}`;
 
 function convert(): void {
   const { values, positionals } = parseArgs({
-    options: { to: { type: 'string' }, part: { type: 'string', default: '1' } },
+    options: { to: { type: 'string' }, part: { type: 'string', default: '1' }, help: { type: 'boolean' } },
     allowPositionals: true,
   });
+  if (values.help) return console.log(USAGE);
   const format = EXPORT_FORMATS.find(({ id }) => id === values.to);
   if (!format || positionals.length !== 1) throw new Refusal(USAGE);
 

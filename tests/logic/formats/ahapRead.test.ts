@@ -11,6 +11,7 @@ import {
   openAwkward,
   setting,
   tap,
+  times,
 } from './files';
 import { playAhap, playImported } from './players';
 
@@ -93,7 +94,21 @@ describe('events', () => {
     expect(open({ pattern: [{ event }] })).toEqual(open(ahap(tap(0.1, { HapticIntensity: 0.3 }))));
   });
 
+  test('frames shorter than 10 ms do not pile up when they are widened', () => {
+    const file = ahap(
+      ...times(200, i => buzz(i * 0.005, 0.005, { HapticIntensity: 0.3 + 0.2 * Math.sin(i / 20) })),
+    );
+    expectSameFeel(playImported(open(file)), playAhap(file));
+    expect(eventsOf(ahap(buzz(0, 0.005), buzz(0.5, 1)))[0]).toMatchObject({ duration: 0.01, intensity: 1 });
+  });
+
+  test('a curve that is mostly steps keeps its edges', () => {
+    const file = ahap(buzz(0, 1), ...times(50, i => setting(i * 0.02, i % 2 ? 0.1 : 1)));
+    expectSameFeel(playImported(open(file)), playAhap(file));
+  });
+
   test.each([
+    ['leave 1 transient at intensity 0', setting(0, 0)],
     ['Widened 1 continuous event', buzz(0, 0.004)],
     ['Skipped 1 entry', { Comment: 'intro' }],
     ['Skipped 1 event with', tap('soon')],

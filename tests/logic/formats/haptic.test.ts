@@ -33,6 +33,15 @@ describe('reading', () => {
     ]);
   });
 
+  test("the beta's impulses are not dropped in silence", () => {
+    const { signals } = clip([
+      [0, 1],
+      [1, 0],
+    ]);
+    const impulses = [{ time: 0.1, amplitude: 1, frequency: 1 }];
+    expect(open({ signals: { ...signals, impulses } }).notes).toEqual([expect.stringContaining('1 impulse')]);
+  });
+
   test('a pause separates two events, in whatever order the points come', () => {
     expect(
       eventsOf(

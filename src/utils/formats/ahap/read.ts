@@ -20,8 +20,9 @@ import {
   type EventParameters,
   type WrittenEvent,
 } from './schema';
+import { sharesAfterWidening } from './widen';
 
-function* readEvent(written: WrittenEvent, report: Report): Job<FileEvent> {
+function* readEvent(written: WrittenEvent, share: number, report: Report): Job<FileEvent> {
   const given = yield* readEach(written.EventParameters, eventParameterSchema, report, 'skippedParameter');
   const parameters: EventParameters = {};
   for (const { ParameterID, ParameterValue } of given) {
@@ -35,7 +36,7 @@ function* readEvent(written: WrittenEvent, report: Report): Job<FileEvent> {
 
   const start = report.clamp(written.Time ?? 0, 0, Infinity);
   const time = round3(start);
-  const intensity = report.clamp(parameters.intensity ?? 1);
+  const intensity = share * report.clamp(parameters.intensity ?? 1);
   const sharpness = report.clamp(parameters.sharpness ?? 0.5);
   if (written.EventType === 'transient')
     return { type: 'transient', time, duration: 0, intensity, sharpness };
@@ -60,20 +61,21 @@ function* readEvents(entries: unknown[], report: Report): Job<FileEvent[]> {
   const written = yield* stage(readEach(entries, eventSchema, report, 'skippedEvent'), 0, 0.4);
   const haptic = written.filter(event => !event.EventType.startsWith('audio'));
   report.add('audio', written.length - haptic.length);
-  const reading = mapJob(haptic, event => readEvent(event, report));
+  const shares = sharesAfterWidening(haptic);
+  const reading = mapJob(haptic, (event, index) => readEvent(event, shares[index], report));
   return yield* stage(reading, 0.4, 1);
 }
 
 function* bakeEach(events: FileEvent[], controls: Controls, report: Report): Job<FileEvent[]> {
   const baked: FileEvent[] = [];
   let points = 0;
-  for (const event of events) {
+  for (const [index, event] of events.entries()) {
     const end = eventEnd(event);
     points +=
       pointsBetween(controls.intensity, event.time, end) + pointsBetween(controls.sharpness, event.time, end);
     refuseIfTooDense(points);
-    baked.push(bake(event, controls, report));
-    yield baked.length / events.length;
+    for (const piece of bake(event, controls, report)) baked.push(piece);
+    yield index / events.length;
   }
   return baked;
 }

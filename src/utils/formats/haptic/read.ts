@@ -36,6 +36,8 @@ const headerSchema = looseObject({
 const clipSchema = looseObject({
   signals: looseObject({
     continuous: looseObject({ envelopes: looseObject({ amplitude: list, frequency: list.default([]) }) }),
+    // Only the format's beta had these.
+    impulses: list.catch([]),
   }),
 });
 
@@ -114,11 +116,13 @@ function* readPoints<Point extends CurvePoint>(
 
 export function* readHaptic(file: unknown, name: string): Job<Imported> {
   refuseNewerVersion(headerSchema.parse(file).version);
-  const envelopes = clipSchema.safeParse(file).data?.signals.continuous.envelopes;
-  if (!envelopes)
+  const signals = clipSchema.safeParse(file).data?.signals;
+  if (!signals)
     throw new Refusal('This .haptic clip has no lists of points under signals.continuous.envelopes.');
 
+  const { envelopes } = signals.continuous;
   const report = new Report();
+  report.add('impulses', signals.impulses.length);
   const amplitude = yield* stage(readPoints(envelopes.amplitude, amplitudeSchema, report), 0, 0.3);
   const frequency = yield* stage(readPoints(envelopes.frequency, frequencySchema, report), 0.3, 0.5);
   const buzzes = yield* stage(readBuzzes(amplitude, frequency), 0.5, 0.8);

@@ -24,6 +24,7 @@ const SENTENCES = {
   garbledName: () => "Some letters of the name can't be read. Save the file as UTF-8 to keep them.",
   audio: count => `Left out ${countOf(count, 'audio event')}.`,
   control: count => `Left out ${countOf(count, 'control')} of something other than intensity or sharpness.`,
+  impulses: count => `Left out ${countOf(count, 'impulse')}, which version 1 of the format doesn't have.`,
   strayCurves: () => 'Left out curves that are not entries of the "Pattern" list, as an iPhone would.',
   noTime: count => `Gave time 0 to ${events(count)} with none.`,
   noIntensity: count => `Gave intensity 1 to ${events(count)} with none.`,
@@ -32,6 +33,7 @@ const SENTENCES = {
     `Attack, decay and release are approximate in ${events(count)}: Apple doesn't publish their timing.`,
   unmuted: count =>
     `Kept ${events(count)} as written that an earlier curve, ending at 0, would have silenced.`,
+  silenced: count => `The file's intensity controls leave ${countOf(count, 'transient')} at intensity 0.`,
   absoluteTimes: () =>
     "Counted curve times from the pattern's start, as Lofelt's and Meta's tools write them.",
 } satisfies Record<string, (count: number) => string>;
