@@ -3,7 +3,7 @@ import type { Sound } from '../src/utils/services/audio';
 import { seededRandom } from './random';
 import { BACKDROPS, KITS, type Between } from './sampleVoices';
 
-export interface Clip extends Sound {
+interface Clip extends Sound {
   name: string;
   /** When each hit starts, in seconds. */
   hits: number[];

@@ -13,7 +13,7 @@ const MAX_PACKED_MINUTES = 15;
 /** Keeps the hiss of a cymbal, in half the memory of a file's own rate. */
 const DECODE_RATE = 22_050;
 
-export const SOUND_LIMIT = `A WAV file can be up to ${MAX_WAV_MEGABYTES} MB, and a compressed sound up to ${MAX_PACKED_MEGABYTES} MB and ${MAX_PACKED_MINUTES} minutes.`;
+const SOUND_LIMIT = `A WAV file can be up to ${MAX_WAV_MEGABYTES} MB, and a compressed sound up to ${MAX_PACKED_MEGABYTES} MB and ${MAX_PACKED_MINUTES} minutes.`;
 
 export function refuseIfSoundTooLarge(size: number, isPlainWav: boolean): void {
   if (size > (isPlainWav ? MAX_WAV_MEGABYTES : MAX_PACKED_MEGABYTES) * 1024 * 1024) {

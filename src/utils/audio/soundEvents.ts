@@ -6,7 +6,7 @@ import { makeEvents } from '../pattern/repair';
 import type { CurvePoint, HapticEvent } from '../pattern/types';
 import { countOf } from '../words';
 import { BODY_STEP, type Analysis, type Body } from './analysis';
-import { MIN_CLARITY } from './onsets';
+import { MIN_CLARITY } from './analysis/onsets';
 import { peakOf } from './sound';
 
 export interface SoundOptions {

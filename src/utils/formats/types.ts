@@ -1,6 +1,6 @@
 import type { Design, HapticEvent } from '../pattern/types';
 
-export type FormatId =
+type FormatId =
   'swift' | 'json' | 'text' | 'ahap' | 'kotlin' | 'waveform' | 'haptic' | 'react-native' | 'web' | 'wav';
 
 /** What an exported file will play, for drawing over the design. */

@@ -13,7 +13,7 @@ const RECIPES = {
   Rhythm: RHYTHM,
 } satisfies Record<string, Recipe[]>;
 
-export type StarterCategory = keyof typeof RECIPES;
+type StarterCategory = keyof typeof RECIPES;
 
 export interface Starter {
   /** No two starters share one. */

@@ -3,9 +3,9 @@ import { MIN_DURATION, TRANSIENT_SECONDS } from '../../pattern/limits';
 import { round3, toMs } from '../../pattern/precision';
 import { orderEvents } from '../../pattern/repair';
 import type { CurvePoint, HapticEvent } from '../../pattern/types';
-import { buzzEvent, type Buzz } from '../buzz';
-import { isFlat } from '../curves';
-import { flatten, flatteningLosses, transientsOf } from '../flatten';
+import { buzzEvent, type Buzz } from '../shapes/buzz';
+import { isFlat } from '../shapes/curves';
+import { flatten, flatteningLosses, transientsOf } from '../shapes/flatten';
 
 // A curve in an AHAP file shapes everything that sounds under it. So a curve may only run while its own
 // event sounds alone: never during a tap.

@@ -1,7 +1,7 @@
 import { stage, type Job } from '../../job';
 import { toMs } from '../../pattern/precision';
 import type { CurvePoint } from '../../pattern/types';
-import { inTimeOrder } from '../curves';
+import { inTimeOrder } from '../shapes/curves';
 import { readEach } from '../reading/fields';
 import { mapJob } from '../reading/mapJob';
 import type { Report } from '../reading/report';

@@ -5,8 +5,8 @@ import { mapValues } from '../../pattern/levels';
 import { round3 } from '../../pattern/precision';
 import type { CurvePoint } from '../../pattern/types';
 import { Refusal } from '../../refusal';
-import { buzzEvent } from '../buzz';
-import { inTimeOrder, refineCurve, sliceUpTo } from '../curves';
+import { buzzEvent } from '../shapes/buzz';
+import { inTimeOrder, refineCurve, sliceUpTo } from '../shapes/curves';
 import {
   anything,
   list,

@@ -4,9 +4,9 @@ import { round3 } from '../../pattern/precision';
 import { orderEvents } from '../../pattern/repair';
 import type { CurvePoint, HapticEvent } from '../../pattern/types';
 import { countOf } from '../../words';
-import { buzzEvent, type Buzz } from '../buzz';
-import { refineCurve } from '../curves';
-import { flatten, flatteningLosses, transientsOf } from '../flatten';
+import { buzzEvent, type Buzz } from '../shapes/buzz';
+import { refineCurve } from '../shapes/curves';
+import { flatten, flatteningLosses, transientsOf } from '../shapes/flatten';
 import type { ExportFormat } from '../types';
 
 /** Players need 40 ms after the last emphasis. One more keeps their float arithmetic from finding 39.9. */

@@ -9,6 +9,7 @@ const MAX_DEPTH = 64;
 /** More than the densest real file of the largest size has. Parsed, a value takes many times its bytes. */
 const MAX_VALUES = 3_000_000;
 const TOLERANT = { allowTrailingComma: true };
+const OPENS = 'Thrum opens its own JSON, AHAP, .haptic, sound and MIDI files.';
 
 const PROBLEMS: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
   PropertyNameExpected: 'a name in double quotes is missing',
@@ -57,7 +58,8 @@ function refuseFirstMistake(text: string): void {
         const problem = found
           ? (PROBLEMS[printParseErrorCode(code)] ?? `${JSON.stringify(found)} doesn't belong`)
           : 'the file ends too early';
-        throw new Refusal(`This file isn't valid JSON: on line ${line + 1}, ${problem}.`);
+        const cause = `This file isn't valid JSON: on line ${line + 1}, ${problem}.`;
+        throw new Refusal(/^\s*[[{/]/.test(text) ? cause : `${cause} ${OPENS}`);
       },
     },
     TOLERANT,
@@ -69,7 +71,7 @@ export function* parseJson(bytes: Uint8Array): Job<unknown> {
   const text = yield* decode(bytes);
   if (!text.trim()) throw new Refusal('This file is empty.');
   if (text.includes('\0'))
-    throw new Refusal("This file isn't UTF-8 text. If it is a pattern, save it as UTF-8.");
+    throw new Refusal(`This file isn't UTF-8 text. If it is a pattern, save it as UTF-8. ${OPENS}`);
   try {
     // Large files come from programs and are strict JSON, which the engine reads without a visible pause.
     return JSON.parse(text);

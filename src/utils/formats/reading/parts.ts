@@ -9,7 +9,7 @@ import { sliceEvents } from '../../pattern/slice';
 import { barSeconds } from '../../pattern/tempo';
 import type { Design, HapticEvent, Tempo } from '../../pattern/types';
 import { Refusal } from '../../refusal';
-import { inTimeOrder } from '../curves';
+import { inTimeOrder } from '../shapes/curves';
 import type { Imported } from '../types';
 import { mapJob } from './mapJob';
 import { fitPointBudget } from './pointBudget';

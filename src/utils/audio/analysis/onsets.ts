@@ -1,11 +1,11 @@
-import type { Job } from '../job';
-import { clamp } from '../pattern/precision';
+import type { Job } from '../../job';
+import { clamp } from '../../pattern/precision';
 import { attackTime } from './attackTime';
 import { brightnessOf, ceilingOf, powerOf, riseOver, trebleRiseOver, type Frame } from './bands';
-import { peakOf } from './sound';
+import { peakOf } from '../sound';
 import { FRAME_SECONDS, type Spectrum } from './spectrum';
 
-export interface Onset {
+interface Onset {
   time: number;
   /** How far it stands out. From 1 up it is a hit at the default sensitivity. */
   clarity: number;

@@ -1,4 +1,4 @@
-import { peakOf, SAMPLE_RATE } from './sound';
+import { peakOf, SAMPLE_RATE } from '../sound';
 
 const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 /** A frame hears a hit that lies this many milliseconds before or after its centre. */

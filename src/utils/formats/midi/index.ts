@@ -1,13 +1,13 @@
-import { stage, type Job } from '../job';
-import { clamp, round3 } from '../pattern/precision';
-import type { EventType } from '../pattern/types';
-import { Refusal } from '../refusal';
-import { countOf } from '../words';
-import type { MidiNote, MidiSong, MidiTrack } from './midiSong';
-import { splitIntoParts, type FileEvent } from './reading/parts';
-import type { Imported } from './types';
+import { stage, type Job } from '../../job';
+import { clamp, round3 } from '../../pattern/precision';
+import type { EventType } from '../../pattern/types';
+import { Refusal } from '../../refusal';
+import { countOf } from '../../words';
+import type { MidiNote, MidiSong, MidiTrack } from './song';
+import { splitIntoParts, type FileEvent } from '../reading/parts';
+import type { Imported } from '../types';
 
-export { readMidi, refuseIfMidiTooLarge, type MidiSong, type MidiTrack } from './midiSong';
+export { readMidi, refuseIfMidiTooLarge, type MidiTrack } from './song';
 
 /** 10 ms, and a hair for rounding. */
 const MERGE_SECONDS = 0.010001;

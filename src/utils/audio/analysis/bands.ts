@@ -1,5 +1,5 @@
-import { clamp } from '../pattern/precision';
-import { SAMPLE_RATE } from './sound';
+import { clamp } from '../../pattern/precision';
+import { SAMPLE_RATE } from '../sound';
 
 /** The power in each band of pitch, over 32 ms. */
 export type Frame = Float32Array;

@@ -1,9 +1,9 @@
 import FFT from 'fft.js';
-import type { Job } from '../job';
+import type { Job } from '../../job';
 import { BAND_EDGES, BANDS, FFT_SIZE, powerOf, type Frame } from './bands';
-import { SAMPLE_RATE } from './sound';
+import { SAMPLE_RATE } from '../sound';
 
-export const HOP = 160;
+const HOP = 160;
 export const FRAME_SECONDS = HOP / SAMPLE_RATE;
 
 /** Frame `i` is centred on sample `i * HOP`. */

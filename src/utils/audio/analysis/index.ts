@@ -1,8 +1,8 @@
-import { stage, type Job } from '../job';
-import type { Sound } from '../services/audio';
+import { stage, type Job } from '../../job';
+import type { Sound } from '../../services/audio';
 import { brightnessOf, ceilingOf, powerOf } from './bands';
 import { findOnsets } from './onsets';
-import { peakOf, soundSeconds } from './sound';
+import { peakOf, soundSeconds } from '../sound';
 import { FRAME_SECONDS, spectrumOf, type Spectrum } from './spectrum';
 
 interface Tap {

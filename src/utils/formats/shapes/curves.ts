@@ -1,6 +1,6 @@
-import { simplifyCurve, sliceCurve } from '../pattern/curve';
-import { round3 } from '../pattern/precision';
-import type { CurvePoint } from '../pattern/types';
+import { simplifyCurve, sliceCurve } from '../../pattern/curve';
+import { round3 } from '../../pattern/precision';
+import type { CurvePoint } from '../../pattern/types';
 
 // Unlike a stored curve, a curve in a file may jump: it then has two points at one time.
 

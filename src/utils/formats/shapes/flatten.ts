@@ -1,8 +1,8 @@
-import { feltSharpness, mapValues, steady } from '../pattern/levels';
-import { eventEnd } from '../pattern/measure';
-import { intensityPoints, sharpnessPoints } from '../pattern/shape';
-import type { HapticEvent } from '../pattern/types';
-import { mixEvents } from '../playback/mix/mixEvents';
+import { feltSharpness, mapValues, steady } from '../../pattern/levels';
+import { eventEnd } from '../../pattern/measure';
+import { intensityPoints, sharpnessPoints } from '../../pattern/shape';
+import type { HapticEvent } from '../../pattern/types';
+import { mixEvents } from '../../playback/mix/mixEvents';
 import type { Buzz } from './buzz';
 
 /** The continuous events, in runs that overlap one another. */

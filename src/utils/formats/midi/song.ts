@@ -1,10 +1,10 @@
 import { DecodeUTF8, strToU8 } from 'fflate';
 import { parseMidi, type MidiData, type MidiEvent, type MidiHeader } from 'midi-file';
-import { valueAt } from '../pattern/curve';
-import { cleanName } from '../pattern/names';
-import { repairTempo } from '../pattern/tempo';
-import type { CurvePoint, Tempo } from '../pattern/types';
-import { Refusal } from '../refusal';
+import { valueAt } from '../../pattern/curve';
+import { cleanName } from '../../pattern/names';
+import { repairTempo } from '../../pattern/tempo';
+import type { CurvePoint, Tempo } from '../../pattern/types';
+import { Refusal } from '../../refusal';
 
 export interface MidiNote {
   time: number;

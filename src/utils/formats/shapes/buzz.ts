@@ -1,8 +1,8 @@
-import { tidyCurve } from '../pattern/curve';
-import { DEFAULT_ENVELOPE } from '../pattern/envelope';
-import { mapValues } from '../pattern/levels';
-import { round3 } from '../pattern/precision';
-import type { CurvePoint, HapticEvent } from '../pattern/types';
+import { tidyCurve } from '../../pattern/curve';
+import { DEFAULT_ENVELOPE } from '../../pattern/envelope';
+import { mapValues } from '../../pattern/levels';
+import { round3 } from '../../pattern/precision';
+import type { CurvePoint, HapticEvent } from '../../pattern/types';
 import { cornersOf, isFlat } from './curves';
 
 /** A stretch of continuous vibration as the levels that are felt, 0 to 1, at times from its start. */
