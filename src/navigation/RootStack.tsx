@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SheetHost } from '../component/sheet/SheetHost';
 import { useTheme } from '../component/theme/ThemeProvider';
 import { useAppDispatch } from '../redux/hooks';
+import { screenChanged } from '../redux/messages/slice';
 import { stopPlayback } from '../redux/playback/thunks';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { CurvesScreen } from '../screens/curves/CurvesScreen';
@@ -32,6 +33,7 @@ export function RootStack(): ReactNode {
   // Nothing may go on playing once its Stop button is out of sight.
   function onScreenChange(): void {
     dispatch(stopPlayback());
+    dispatch(screenChanged());
     Keyboard.dismiss();
   }
 

@@ -10,7 +10,7 @@ export type Routes = {
   /** Several patterns export as a set with this name. */
   Export: { ids: string[]; setName?: string };
   Compare: { ids: string[] };
-  Starters: { folderId: string | null };
+  Starters: { folderId: string | null; name?: string };
   Settings: undefined;
 };
 

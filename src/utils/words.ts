@@ -9,7 +9,7 @@ export function decimals(value: number): string {
   return Number(short) === value ? short : value.toFixed(3);
 }
 
-export function secondsLabel(seconds: number): string {
+function secondsLabel(seconds: number): string {
   return `${seconds.toFixed(2)} s`;
 }
 

@@ -58,6 +58,6 @@ test('Export draws what a format will play, and says what it loses', async ({ ap
   const designed = await shape();
   await app.copy('Web');
   await expect(app.role('region', 'Preview')).toContainText('navigator.vibrate');
-  await expect(app.text(/sharpness.*Grey is your design/i)).toBeVisible();
+  await expect(app.text(/Grey is your design.*sharpness/is)).toBeVisible();
   expect(await shape()).not.toBe(designed);
 });

@@ -1,4 +1,4 @@
-import { expect, patternFile, tap, test } from './support/test';
+import { expect, tap, test } from './support/test';
 
 test('an edit is saved without leaving the Editor', async ({ app, page }) => {
   await app.edit([tap(0.1)]);
@@ -99,4 +99,28 @@ test('a backup of 2,000 patterns restores whole, with progress', async ({ app, p
   await app.choose('Game');
   await app.field('Search').fill(' 2000');
   await expect(app.rows()).toHaveCount(1);
+});
+
+test('a pattern that another device deletes while it is open can be kept', async ({ app, page }) => {
+  await app.edit([tap(0.1)]);
+  await expect
+    .poll(() => page.evaluate(() => thrum.secondDevice.sync().then(thrum.secondDevice.rows)))
+    .toHaveLength(1);
+  await page.evaluate(() => thrum.secondDevice.delete('Sample').then(thrum.secondDevice.sync));
+  await expect(app.text('Not saved')).toBeVisible();
+  await app.press('Keep', 'Back');
+  await expect(app.row('Sample')).toBeVisible();
+});
+
+test('a corrupt record is reported and left alone, and the rest open', async ({ app, page }) => {
+  await app.launch('?library=3');
+  const key = await page.evaluate(async () => {
+    const found = (await thrum.storage.getAllKeys()).find(each => each.startsWith('pattern:'));
+    await thrum.storage.setMany({ [found]: '{"form' });
+    return found;
+  });
+  await page.reload();
+  await expect(app.text("1 saved item can't be read")).toBeVisible();
+  await expect(app.rows()).toHaveCount(2);
+  expect(await page.evaluate(found => thrum.storage.getMany([found]), key)).toEqual({ [key]: '{"form' });
 });

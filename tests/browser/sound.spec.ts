@@ -96,3 +96,14 @@ test('the chosen MIDI tracks come in with their tempo', async ({ app, page }) =>
     events: [0, 0.6].map(time => ({ type: 'transient', time })),
   });
 });
+
+test('skipping one sound leaves the other files, and a typed name is used', async ({ app }) => {
+  await app.launch();
+  await app.press('New pattern');
+  await app.field('Name').fill('Groove');
+  await app.pick('Sound or MIDI', [drumLoop([0.2], 1), song()]);
+  await app.press('Skip');
+  await expect(app.role('heading', 'From MIDI')).toBeVisible();
+  await app.press('Add', 'Done');
+  await expect.poll(app.rowNames).toEqual(['Groove']);
+});

@@ -108,3 +108,28 @@ test('both limits block an event with their message', async ({ app }) => {
   await expect(app.text("can't hold more than 256 events")).toBeVisible();
   expect((await app.exported()).events).toHaveLength(256);
 });
+
+test('the playhead goes back to where it stood when playback stops', async ({ app, page }) => {
+  await app.edit([tap(0), tap(1)]);
+  const playheadX = async () => (await page.getByTestId('playhead').boundingBox()).x;
+  const atRest = await playheadX();
+  await app.press('Loop', 'Play');
+  await expect.poll(playheadX).toBeGreaterThan(atRest);
+  await app.press('Stop');
+  await app.axis();
+  expect(await playheadX()).toBe(atRest);
+});
+
+test('a double tap on a Library row adds no event', async ({ app, page }) => {
+  await page.clock.setFixedTime(Date.now());
+  await app.launch('?library=3');
+  const spot = await app.within(app.rows().first(), 0.9, 0.3);
+  await app.hand.tap(spot);
+  await app.axis();
+  await app.hand.tap(spot);
+  await app.axis();
+  await expect(app.button('Undo')).toBeDisabled();
+  await page.clock.setFixedTime(Date.now() + 1000);
+  await app.hand.tap(spot);
+  await expect(app.button('Undo')).toBeEnabled();
+});

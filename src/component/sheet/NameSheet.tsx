@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { cleanName, nameProblem } from '../../utils/pattern/names';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -14,6 +14,8 @@ interface Props {
   placeholder?: string;
   /** Null means that it failed, and keeps the sheet and its text. */
   onSubmit(name: string): Promise<unknown>;
+  /** The rest of the form. It gets the name so far, if that is a valid one. */
+  children?(name: string | undefined): ReactNode;
 }
 
 export function NameSheet({
@@ -24,7 +26,7 @@ export function NameSheet({
   placeholder,
   onSubmit,
   children,
-}: PropsWithChildren<Props>): ReactNode {
+}: Props): ReactNode {
   const { close } = useSheets();
   const [text, setText] = useState(initial);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -51,7 +53,7 @@ export function NameSheet({
         autoFocus
         selectTextOnFocus={text === initial && initial !== ''}
       />
-      {children}
+      {children?.(problem ? undefined : cleanName(text, limit))}
     </SheetPage>
   );
 }

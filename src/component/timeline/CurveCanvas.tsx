@@ -1,125 +1,64 @@
-import { useEffect, useMemo, useReducer, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureDetector, usePanGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { finishDrawing, movePoint, overwrite } from '../../utils/editing/curveEdits';
-import { indexAfter } from '../../utils/pattern/curve';
-import { clamp, round3 } from '../../utils/pattern/precision';
-import type { CurvePoint } from '../../utils/pattern/types';
-import { curveArea, dotPath, dotsPath, pointAt, valueAtY, valueY } from '../../utils/timeline/curvePaths';
+import { useEffect, useId, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import type { CurveName, HapticEvent } from '../../utils/pattern/types';
+import type { Transport } from '../../utils/playback/transport';
+import { curveArea, dotPath, dotsPath } from '../../utils/timeline/curvePaths';
 import { units, type Frame } from '../../utils/timeline/frame';
-import type { Point } from '../../utils/timeline/hitTest';
-import { timeAt } from '../../utils/timeline/viewport';
+import { tintOf } from '../../utils/timeline/tints';
+import { layout } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
+import { SharpnessGradient } from '../ui/SharpnessTrack';
+import { Text } from '../ui/Text';
 import type { Size } from '../ui/useSize';
+import { usePlayhead } from '../waveform/usePlayhead';
 import { useCamera } from './camera';
 import { Grid } from './Grid';
 import { LivePath } from './LivePath';
-import { DRAG_SLOP, useTouch } from './useTouch';
+import { Playhead } from './Playhead';
+import { useCurveGestures, type CurveEditing } from './useCurveGestures';
 import { wheelProps } from './wheel';
 
-interface Props extends Size {
-  /** From time 0 to the event's end, with values from 0 to 1. */
-  points: CurvePoint[];
-  /** −1 for none. */
-  selectedIndex: number;
-  color: string;
-  /** A finger draws the curve, where otherwise it moves a point or scrolls. */
-  isDrawing: boolean;
-  onSelect(index: number): void;
-  onChange(points: CurvePoint[], selectedIndex: number): void;
+interface Props extends CurveEditing, Size {
+  event: HapticEvent;
+  name: CurveName;
+  transport: Transport | null;
 }
 
-export function CurveCanvas({
-  width,
-  height,
-  points,
-  selectedIndex,
-  color,
-  isDrawing,
-  onSelect,
-  onChange,
-}: Props): ReactNode {
+const ENDS = { intensityCurve: ['Full', 'Silent'], sharpnessCurve: ['Sharp', 'Round'] };
+
+export function CurveCanvas({ width, height, event, name, transport, ...editing }: Props): ReactNode {
   const theme = useTheme();
-  const duration = points[points.length - 1].time;
+  const gradientId = useId();
   const frame = useMemo(
-    (): Frame => ({ width, height, rulerTop: 0, rulerBottom: 24, top: 40, floor: height - 22 }),
+    (): Frame => ({ width, height, rulerTop: 0, rulerBottom: 24, top: 46, floor: height - 24 }),
     [width, height],
   );
-  const camera = useCamera(width, duration, duration);
-  const { start, scale, view, show, fling } = camera;
+  const camera = useCamera(width, event.duration, event.duration);
+  const { start, scale, reveal } = camera;
+  const { gesture, shown } = useCurveGestures(camera, frame, editing);
 
-  // The scratch copy goes back to the stored curve after each gesture, as its change may have been refused.
-  const [gestures, endGesture] = useReducer((count: number) => count + 1, 0);
-  const shown = useSharedValue({ points, index: selectedIndex });
-  useEffect(() => shown.set({ points, index: selectedIndex }), [shown, points, selectedIndex, gestures]);
-  const held = useSharedValue({ index: -1, time: 0, value: 0 });
-  const stroke = useSharedValue<CurvePoint[]>([]);
+  const selectedTime: number | undefined = editing.points[editing.selectedIndex]?.time;
+  useEffect(() => {
+    if (selectedTime !== undefined) scheduleOnUI(reveal, selectedTime, selectedTime);
+  }, [reveal, selectedTime]);
 
-  function pointUnder({ x, y }: Point): CurvePoint {
-    'worklet';
-    return { time: round3(clamp(timeAt(x, view()), 0, duration)), value: valueAtY(y, frame) };
-  }
-
-  const { touch, tap, pinch } = useTouch(camera, landed => {
-    'worklet';
-    const index = pointAt(landed, shown.get().points, view(), frame);
-    if (index >= 0) return scheduleOnRN(onSelect, index);
-    const added = overwrite(shown.get().points, [pointUnder(landed)]);
-    scheduleOnRN(onChange, added, indexAfter(added, pointUnder(landed).time) - 1);
-  });
-
-  const onDrawn = (drawn: CurvePoint[]): void => onChange(finishDrawing(points, drawn), -1);
-  const pan = usePanGesture({
-    minDistance: DRAG_SLOP,
-    maxPointers: 1,
-    onActivate: () => {
-      'worklet';
-      const index = isDrawing ? -1 : pointAt(touch.get(), shown.get().points, view(), frame);
-      held.set({ index, ...(shown.get().points[index] ?? pointUnder(touch.get())) });
-      stroke.set([pointUnder(touch.get())]);
-    },
-    onUpdate: finger => {
-      'worklet';
-      const { index, time, value } = held.get();
-      if (touch.get().isPinch) return;
-      if (isDrawing) {
-        const [last, next] = [{ time, value }, pointUnder(finger)];
-        const segment = next.time === time ? [next] : next.time > time ? [last, next] : [next, last];
-        stroke.set(overwrite(stroke.get(), segment));
-        held.set({ index, ...next });
-        shown.set({ points: overwrite(shown.get().points, segment), index });
-      } else if (index >= 0) {
-        const to = {
-          time: time + timeAt(finger.x, view()) - touch.get().time,
-          value: valueAtY(valueY(value, frame) + finger.y - touch.get().y, frame),
-        };
-        shown.set({ points: movePoint(shown.get().points, index, to), index });
-      } else show(touch.get().time, finger.x, scale.get());
-    },
-    onDeactivate: ({ canceled, velocityX }) => {
-      'worklet';
-      if (!canceled && !touch.get().isPinch) {
-        if (isDrawing) scheduleOnRN(onDrawn, stroke.get());
-        else if (held.get().index >= 0) scheduleOnRN(onChange, shown.get().points, held.get().index);
-        else fling(velocityX);
-      }
-      scheduleOnRN(endGesture);
-    },
-  });
-  const gesture = useSimultaneousGestures(tap, pan, pinch);
-
+  const eventStart = event.time;
+  const patternTime = usePlayhead(transport, 0);
+  const playhead = useDerivedValue(() => patternTime.get() - eventStart);
   const paths = useDerivedValue(() => {
-    const now = { start: start.get(), scale: scale.get() };
-    const { points: drawn, index } = shown.get();
+    const view = { start: start.get(), scale: scale.get() };
+    const { points, index } = shown.get();
     return {
-      area: curveArea(drawn, 0, frame.floor - frame.top, now, frame),
-      dots: dotsPath(drawn, now, frame),
-      chosen: drawn[index] ? dotPath(drawn[index], now, frame) : '',
+      area: curveArea(points, 0, frame.floor - frame.top, view, frame),
+      dots: dotsPath(points, view, frame),
+      chosen: points[index] ? dotPath(points[index], view, frame) : '',
     };
   });
 
+  const fill = name === 'sharpnessCurve' ? `url(#${gradientId})` : theme.tints[tintOf(event.sharpness)];
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -129,9 +68,22 @@ export function CurveCanvas({
         style={{ width, height, overflow: 'hidden' }}
         {...wheelProps(camera)}
       >
-        <Grid camera={camera} frame={frame} end={duration}>
-          <LivePath paths={paths} part="area" fill={color} fillOpacity={0.55} />
-          <LivePath paths={paths} part="dots" stroke={color} strokeWidth={units(11)} strokeLinecap="round" />
+        <Grid camera={camera} frame={frame} end={event.duration}>
+          <SharpnessGradient
+            id={gradientId}
+            gradientUnits="userSpaceOnUse"
+            x2={0}
+            y1={units(frame.floor)}
+            y2={units(frame.top)}
+          />
+          <LivePath key={fill} paths={paths} part="area" fill={fill} fillOpacity={0.7} />
+          <LivePath
+            paths={paths}
+            part="dots"
+            stroke={theme.secondary}
+            strokeWidth={units(10)}
+            strokeLinecap="round"
+          />
           <LivePath
             paths={paths}
             part="chosen"
@@ -140,7 +92,17 @@ export function CurveCanvas({
             strokeLinecap="round"
           />
         </Grid>
+        <View style={[layout.overlay, styles.ends]} aria-hidden>
+          {ENDS[name].map(word => (
+            <Text key={word} variant="tick" color="secondary" maxFontSizeMultiplier={1.2}>
+              {word}
+            </Text>
+          ))}
+        </View>
+        {transport && <Playhead camera={camera} frame={frame} time={playhead} />}
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ ends: { top: 25, bottom: 4, left: 26, justifyContent: 'space-between' } });

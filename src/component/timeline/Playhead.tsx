@@ -20,7 +20,7 @@ export const Playhead = memo(function Playhead({ camera: { start, scale }, frame
   }));
   return (
     <Animated.View
-      style={[styles.playhead, { height: frame.floor, paddingTop: frame.rulerTop - 4 }, placed]}
+      style={[styles.playhead, { height: frame.floor, paddingTop: Math.max(0, frame.rulerTop - 4) }, placed]}
       testID="playhead"
     >
       <View style={[styles.line, { backgroundColor: color }]} />

@@ -12,7 +12,9 @@ import type { Tempo } from '../../utils/pattern/types';
 import type { Transport } from '../../utils/playback/transport';
 import type { Backdrop } from '../../utils/timeline/backdropPath';
 import { frameOf } from '../../utils/timeline/frame';
+import type { Point } from '../../utils/timeline/hitTest';
 import { selectionAfterTap } from '../../utils/timeline/tap';
+import { repeatsPress } from '../ui/lastPress';
 import type { Size } from '../ui/useSize';
 import { usePlayhead } from '../waveform/usePlayhead';
 import { useCamera } from './camera';
@@ -72,7 +74,11 @@ export function Timeline({
   const corners = useSharedValue<Corners>(null);
   const lastTap = useSharedValue({ x: -width, y: 0 });
 
-  const { touch, tap, pinch } = useTouch(camera, ({ x, y, time }) => {
+  function addUnlessStray(time: number, { x, y }: Point): void {
+    if (!repeatsPress(x, y)) onAdd(time);
+  }
+
+  const { touch, tap, pinch } = useTouch(camera, ({ x, y, time }, onScreen) => {
     'worklet';
     const snapped = Math.max(0, snapTo(time, grid));
     if (y < frame.rulerBottom) return scheduleOnRN(onSeek, clamp(snapped, 0, MAX_SECONDS));
@@ -84,7 +90,7 @@ export function Timeline({
     );
     lastTap.set({ x, y });
     if (ids) scheduleOnRN(onSelect, ids);
-    else scheduleOnRN(onAdd, snapped);
+    else scheduleOnRN(addUnlessStray, snapped, onScreen);
   });
   const drag = useTimelineDrag({ ...editing, touch, camera, frame, playhead, corners });
   const gesture = useSimultaneousGestures(tap, drag, pinch);

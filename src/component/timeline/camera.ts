@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
-import { lastStart, pin, scaleToFit, type Axis, type Viewport } from '../../utils/timeline/viewport';
+import { lastStart, pin, scaleToFit, xOf, type Axis, type Viewport } from '../../utils/timeline/viewport';
 
 /** A time axis that scrolls and zooms. Its functions are worklets. */
 export interface Camera {
@@ -10,6 +10,8 @@ export interface Camera {
   view(): Viewport;
   /** Shows `time` at `x`, at this scale. */
   show(time: number, x: number, scale: number): void;
+  /** Scrolls to a span of time, unless some of it shows already. */
+  reveal(from: number, to: number): void;
   fling(velocityX: number): void;
   /** True if it was still moving. */
   halt(): boolean;
@@ -36,6 +38,10 @@ export function useCamera(width: number, seconds: number, firstSeconds: number):
       start.set(next.start);
       scale.set(next.scale);
     };
+    const reveal = (from: number, to: number): void => {
+      'worklet';
+      if (xOf(from, view()) > width || xOf(to, view()) < 0) show(from, width / 3, scale.get());
+    };
     const fling = (velocityX: number): void => {
       'worklet';
       flung.set({ at: Date.now(), speed: Math.abs(velocityX) });
@@ -50,6 +56,6 @@ export function useCamera(width: number, seconds: number, firstSeconds: number):
       flung.set({ at: 0, speed: 0 });
       return speed > STILL_SPEED && Date.now() - at < VISIBLE_FLING_MS;
     };
-    return { axis, start, scale, view, show, fling, halt };
+    return { axis, start, scale, view, show, reveal, fling, halt };
   }, [width, seconds, start, scale, flung]);
 }

@@ -52,15 +52,9 @@ export function useFraming(
   }, [events.length]);
 
   const only = selection.length === 1 ? events.find(event => event.id === selection[0]) : undefined;
-  const reveal = useEffectEvent(() => {
-    if (!only) return;
-    const { time, duration } = only;
-    scheduleOnUI(() => {
-      'worklet';
-      if (xOf(time, view()) > axis.width || xOf(time + duration, view()) < 0)
-        show(time, axis.width / 3, view().scale);
-    });
-  });
+  const reveal = useEffectEvent(
+    () => only && scheduleOnUI(camera.reveal, only.time, only.time + only.duration),
+  );
   useEffect(() => reveal(), [only?.id, only?.time]);
 
   useAnimatedReaction(

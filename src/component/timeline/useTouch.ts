@@ -26,7 +26,10 @@ interface Touching {
 }
 
 /** Zooms on a pinch, and calls the worklet `onTap` for a touch that was no scroll, pinch or end to a fling. */
-export function useTouch({ view, show, halt }: Camera, onTap: (touch: Touch) => void): Touching {
+export function useTouch(
+  { view, show, halt }: Camera,
+  onTap: (touch: Touch, onScreen: Point) => void,
+): Touching {
   const touch = useSharedValue<Touch>({ x: 0, y: 0, time: 0, isPinch: false, stoppedFling: false });
   const grip = useSharedValue({ time: 0, scale: 1 });
 
@@ -51,9 +54,9 @@ export function useTouch({ view, show, halt }: Camera, onTap: (touch: Touch) => 
   const tap = useTapGesture({
     maxDistance: DRAG_SLOP - 1,
     maxDuration: 10_000,
-    onActivate: () => {
+    onActivate: ({ absoluteX: x, absoluteY: y }) => {
       'worklet';
-      if (!touch.get().isPinch && !touch.get().stoppedFling) onTap(touch.get());
+      if (!touch.get().isPinch && !touch.get().stoppedFling) onTap(touch.get(), { x, y });
     },
   });
   return { touch, tap, pinch };

@@ -16,9 +16,10 @@ interface Props {
   /** Makes it one of several choices. */
   isChosen?: boolean;
   disabled?: boolean;
+  isDense?: boolean;
 }
 
-export function Chip({ label, spokenLabel = label, icon, isChosen, ...props }: Props): ReactNode {
+export function Chip({ label, spokenLabel = label, icon, isChosen, isDense, ...props }: Props): ReactNode {
   const theme = useTheme();
   const fill = useControlFill();
   const ink = isChosen ? 'background' : 'text';
@@ -30,7 +31,7 @@ export function Chip({ label, spokenLabel = label, icon, isChosen, ...props }: P
       style={styles.target}
       {...props}
     >
-      <View style={[styles.pill, { backgroundColor: isChosen ? theme.text : fill }]}>
+      <View style={[styles.pill, isDense && styles.dense, { backgroundColor: isChosen ? theme.text : fill }]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
         <Text color={ink} numberOfLines={1} style={styles.label}>
           {label}
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.round,
   },
+  dense: { paddingHorizontal: space.sm },
   label: { flexShrink: 1, fontSize: 14 },
 });

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { useControlFill } from './Surface';
 import { Touchable } from './Touchable';
 
-export interface IconButtonProps {
+interface IconButtonProps {
   label: string;
   icon: IconName;
   onPress(): void;

@@ -13,7 +13,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { TARGET } from '../theme/tokens';
 import { SharpnessTrack } from './SharpnessTrack';
 
-interface Props {
+export interface SliderProps {
   label: string;
   value: number;
   range: SliderRange;
@@ -38,7 +38,7 @@ export const Slider = memo(function Slider({
   preview,
   onSlide,
   onCommit,
-}: Props): ReactNode {
+}: SliderProps): ReactNode {
   const theme = useTheme();
   const travel = useSharedValue(0);
   const shown = useSharedValue(value);

@@ -1,20 +1,15 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../utils/pattern/precision';
-import type { SliderRange } from '../../utils/sliderRange';
 import { space } from '../theme/tokens';
 import { NumberField } from './NumberField';
 import { commitEntry } from './pendingEntry';
-import { Slider } from './Slider';
+import { Slider, type SliderProps } from './Slider';
 import { Text } from './Text';
 
-interface Props {
-  label: string;
-  value: number;
-  range: SliderRange;
-  isSharpness?: boolean;
-  /** A worklet, called on the UI thread with each value of a drag. */
-  preview?: (value: number) => void;
+interface Props extends Omit<SliderProps, 'onSlide' | 'onCommit'> {
+  /** Each value of a drag, and null when it ends. */
+  onSlide?(value: number | null): void;
   /** Once per drag or entry, always in range. */
   onChange(value: number): void;
 }
@@ -26,23 +21,30 @@ function spell(value: number, decimals: number): string {
 }
 
 /** A number that can be slid or typed. */
-export function SliderRow({ onChange, ...slider }: Props): ReactNode {
+export function SliderRow({ onChange, onSlide, ...slider }: Props): ReactNode {
   const { label, value, range } = slider;
   const [sliding, setSliding] = useState<number | null>(null);
+  const slide = useCallback(
+    (next: number | null) => {
+      setSliding(next);
+      onSlide?.(next);
+    },
+    [onSlide],
+  );
   const onCommit = useCallback(
     (next: number) => {
       commitEntry();
-      setSliding(null);
+      slide(null);
       onChange(clamp(next, range.min, range.max));
     },
-    [onChange, range.min, range.max],
+    [onChange, slide, range.min, range.max],
   );
   return (
     <View style={styles.row}>
       <Text color="secondary" maxFontSizeMultiplier={1.4} aria-hidden style={styles.label}>
         {label}
       </Text>
-      <Slider {...slider} onSlide={setSliding} onCommit={onCommit} />
+      <Slider {...slider} onSlide={slide} onCommit={onCommit} />
       <NumberField
         label={label}
         canBeNegative={range.min < 0}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { choose, type MenuItem } from '../sheet/Menu';
@@ -10,6 +10,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 68;
+
+/** Only one row is open at a time. */
+let lastOpened: RefObject<SwipeableMethods | null> | undefined;
 
 /** A list row that slides aside for its actions. `id` closes it when the list reuses it for another item. */
 export function SwipeRow({
@@ -26,6 +29,12 @@ export function SwipeRow({
     row.current?.reset();
     setOpenId(null);
   }, [id, openId]);
+
+  function open(): void {
+    if (lastOpened !== row) lastOpened?.current?.close();
+    lastOpened = row;
+    setOpenId(id);
+  }
 
   function act(action: MenuItem): void {
     row.current?.close();
@@ -64,8 +73,8 @@ export function SwipeRow({
       overshootRight={false}
       rightThreshold={48}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setOpenId(id)}
-      onSwipeableWillOpen={() => setOpenId(id)}
+      onSwipeableOpenStartDrag={open}
+      onSwipeableWillOpen={open}
       onSwipeableWillClose={() => setOpenId(null)}
     >
       {/* A browser would take letting go of a slid row for a click. */}

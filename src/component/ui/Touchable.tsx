@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { notePress } from './lastPress';
 import { commitEntry } from './pendingEntry';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -15,7 +16,9 @@ export function Touchable({ label, onPress, style, disabled, ...props }: Props):
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => {
+      onPress={({ nativeEvent }) => {
+        // A key press has no place.
+        if (nativeEvent) notePress(nativeEvent.pageX, nativeEvent.pageY);
         commitEntry();
         onPress();
       }}

@@ -21,3 +21,9 @@ export const selectArrangement = createSelector(
 export const selectSelectedEvents = createSelector([selectArrangement], selectedEvents, {
   memoize: lruMemoize,
 });
+
+export const selectIsDeleted = createSelector(
+  [(state: RootState) => state.library.summaries, (state: RootState) => state.editor.pattern?.id],
+  (summaries, id) => summaries.some(summary => summary.deletedAt && summary.id === id),
+  { memoize: lruMemoize },
+);

@@ -1,8 +1,8 @@
 import { shallowEqual } from 'react-redux';
-import { addEvent, sameEvents, type Edit } from '../../utils/editing/edits';
-import { paste } from '../../utils/editing/groupEdits';
+import { addEvent, pointsSqueezedOut, sameEvents, type Edit } from '../../utils/editing/edits';
+import { paste, stretch } from '../../utils/editing/groupEdits';
 import { repairTempo } from '../../utils/pattern/tempo';
-import type { EventType, Tempo } from '../../utils/pattern/types';
+import type { EventType, Score, Tempo } from '../../utils/pattern/types';
 import { Refusal } from '../../utils/refusal';
 import { countOf } from '../../utils/words';
 import { noticeShown, problemShown } from '../messages/slice';
@@ -11,18 +11,21 @@ import type { AppThunk } from '../types';
 import { selectEvents, selectSelectedEvents, selectTempo } from './selectors';
 import { edited, eventsCopied, selected } from './slice';
 
-/** Applies an edit as one undo step, or as none if it changes nothing. False if it was refused. */
-export function applyEdit(edit: Edit): AppThunk<boolean> {
+/** Applies an edit, with any new tempo, as one undo step; as none if it changes nothing. False if refused. */
+export function applyEdit(edit: Edit, change?: Pick<Score, 'tempo'>): AppThunk<boolean> {
   return (dispatch, getState) => {
     const { pattern, selection } = getState().editor;
     if (!pattern) return false;
+    const { tempo } = change ?? pattern;
     try {
       const after = edit({ events: pattern.events, selection });
-      dispatch(
-        sameEvents(after.events, pattern.events)
-          ? selected(after.selection)
-          : edited({ ...after, tempo: pattern.tempo }),
-      );
+      const isSame = sameEvents(after.events, pattern.events) && shallowEqual(tempo, pattern.tempo);
+      dispatch(isSame ? selected(after.selection) : edited({ ...after, tempo }));
+      const lost = pointsSqueezedOut(pattern.events, after.events);
+      if (lost > 0)
+        dispatch(
+          noticeShown(`There is no room now for ${countOf(lost, 'curve point')}. Undo restores the curve.`),
+        );
       return true;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -41,13 +44,17 @@ export function applyAndFeel(edit: Edit): AppThunk {
   };
 }
 
-/** Changes the tempo, or takes it away with null. */
-export function changeTempo(change: Partial<Tempo> | null): AppThunk {
+/** Changes the tempo, or takes it away with null. With `keepsBeats`, events speed up or slow down with it. */
+export function changeTempo(change: Partial<Tempo> | null, keepsBeats: boolean = false): AppThunk {
   return (dispatch, getState) => {
-    const before = selectTempo(getState());
-    const tempo = change ? repairTempo({ ...before, ...change }) : undefined;
-    if (!shallowEqual(tempo, before))
-      dispatch(edited({ events: selectEvents(getState()), selection: getState().editor.selection, tempo }));
+    const old = selectTempo(getState());
+    const tempo = change ? repairTempo({ ...old, ...change }) : undefined;
+    const factor = keepsBeats && old && tempo ? old.bpm / tempo.bpm : 1;
+    const retime: Edit = ({ events, selection }) => ({
+      ...stretch(factor, 0)({ events, selection: events.map(event => event.id) }),
+      selection,
+    });
+    dispatch(applyEdit(retime, { tempo }));
   };
 }
 
@@ -77,7 +84,8 @@ export function copySelected(): AppThunk {
 export function pasteAtPlayhead(): AppThunk {
   return (dispatch, getState) => {
     const { copied, playhead } = getState().editor;
-    dispatch(applyEdit(paste(copied, playhead)));
+    if (dispatch(applyEdit(paste(copied, playhead))))
+      dispatch(noticeShown(`Pasted ${countOf(copied.length, 'event')} at the playhead`));
   };
 }
 

@@ -4,6 +4,8 @@ import type { IncomingFile } from '../../utils/services/files';
 export interface Arrival {
   file: IncomingFile;
   folderId: string | null;
+  /** For a pattern made from a sound or MIDI, in place of the file's. */
+  name?: string;
 }
 
 export interface FileResult {
@@ -40,9 +42,16 @@ export const importingSlice = createSlice({
     fileFinished(state, { payload }: PayloadAction<FileResult>): ImportState {
       return { ...initialState, queue: state.queue.slice(1), results: [...state.results, payload] };
     },
+    /** Leaves out this many files from the head of the queue. */
+    filesSkipped({ queue, results }, { payload }: PayloadAction<number>): ImportState {
+      const skipped = queue
+        .slice(0, payload)
+        .map(({ file }) => ({ fileName: file.name, ids: [], notes: ['Stopped before it was finished.'] }));
+      return { ...initialState, queue: queue.slice(payload), results: [...results, ...skipped] };
+    },
     importDismissed: () => initialState,
   },
 });
 
-export const { filesArrived, importProgressed, choicesNeeded, fileFinished, importDismissed } =
+export const { filesArrived, importProgressed, choicesNeeded, fileFinished, filesSkipped, importDismissed } =
   importingSlice.actions;

@@ -113,10 +113,10 @@ export function readRecording(file: IncomingFile): AppThunk<Promise<Recording>> 
   return (_dispatch, _getState, { audio }) => openSound(file, audio);
 }
 
-export function pickAndImport(folderId: string | null): AppThunk<Promise<unknown>> {
+export function pickAndImport(folderId: string | null, name?: string): AppThunk<Promise<unknown>> {
   return attempt(async (dispatch, _getState, { files }) => {
     const picked = await files.pick({ multiple: true });
-    dispatch(filesArrived(picked.map(file => ({ file, folderId }))));
+    dispatch(filesArrived(picked.map(file => ({ file, folderId, name }))));
   }, "Couldn't open the file picker. Try again.");
 }
 

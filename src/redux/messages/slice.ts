@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface Message {
+interface Message {
   text: string;
   isProblem: boolean;
 }
@@ -19,7 +19,9 @@ export const messagesSlice = createSlice({
       current: { text: payload, isProblem: true },
     }),
     messageDismissed: () => initialState,
+    /** A notice is about the screen that showed it; a problem stays until it has been read. */
+    screenChanged: state => (state.current?.isProblem ? state : initialState),
   },
 });
 
-export const { noticeShown, problemShown, messageDismissed } = messagesSlice.actions;
+export const { noticeShown, problemShown, messageDismissed, screenChanged } = messagesSlice.actions;

@@ -3,13 +3,21 @@ import { renderSound } from '../../utils/audio/synthesis';
 import { loopLength, playLength } from '../../utils/pattern/measure';
 import { round3 } from '../../utils/pattern/precision';
 import { positionAt } from '../../utils/playback/transport';
+import { selectEvents, selectTempo } from '../editor/selectors';
 import { settingsChanged } from '../settings/slice';
 import { selectAudibleSound } from '../sound/slice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { selectTransport } from './slice';
 import { perform, stopPlayback } from './thunks';
 
 export const EDITOR = 'editor';
+
+/** One pass of the open pattern. A tempo decides where a loop ends; otherwise its sound is heard out. */
+export function selectPassLength(state: RootState): number {
+  const [events, tempo, { loop }] = [selectEvents(state), selectTempo(state), state.playback];
+  const soundLength = loop && tempo ? 0 : round3(selectAudibleSound(state)?.backdrop.seconds ?? 0);
+  return Math.max(soundLength, loop ? loopLength({ events, tempo }) : playLength(events));
+}
 
 /** Plays the open pattern from the playhead, or from `position`. Past the end, it starts over. */
 export function playEditor(position?: number): AppThunk {
@@ -20,10 +28,7 @@ export function playEditor(position?: number): AppThunk {
     const { events } = pattern;
     const { loop } = state.playback;
     const kept = selectAudibleSound(state);
-    const ownLength = loop ? loopLength(pattern) : playLength(events);
-    // A tempo decides where a loop ends; otherwise the sound is heard out.
-    const length =
-      kept && !(loop && pattern.tempo) ? Math.max(ownLength, round3(kept.backdrop.seconds)) : ownLength;
+    const length = selectPassLength(state);
     const start = round3(position ?? playhead);
 
     const sounds = kept ? [kept.sound] : [];

@@ -1,17 +1,17 @@
-import { mixSounds, silentSound } from '../../utils/audio/sound';
+import { mixSounds } from '../../utils/audio/sound';
 import { renderSound } from '../../utils/audio/synthesis';
 import { addEvents } from '../../utils/editing/edits';
 import { metronome } from '../../utils/editing/recording';
 import { MAX_SECONDS } from '../../utils/pattern/limits';
 import { passedLimit } from '../../utils/pattern/measure';
 import { orderEvents } from '../../utils/pattern/repair';
-import { sliceEvents } from '../../utils/pattern/slice';
 import { barSeconds } from '../../utils/pattern/tempo';
 import type { EventDraft } from '../../utils/pattern/types';
-import type { Sound } from '../../utils/services/audio';
+import type { Transport } from '../../utils/playback/transport';
 import { selectEvents, selectTempo } from '../editor/selectors';
 import { applyEdit } from '../editor/thunks';
 import { problemShown } from '../messages/slice';
+import { selectPassLength } from '../playback/editorPlayback';
 import { playbackStarted, selectTransport } from '../playback/slice';
 import { feel, stopPlayback } from '../playback/thunks';
 import { saveNow } from '../saving/thunks';
@@ -19,66 +19,65 @@ import { selectAudibleSound } from '../sound/slice';
 import type { AppThunk, Runtime } from '../types';
 import { takeCleared, touchRecorded } from './slice';
 
-export const PLAY_ALONG = 'play along';
+/** The playback source while a take is being made. */
+export const TAKE = 'take';
 
 export function finishTake(): AppThunk {
   return (dispatch, getState) => {
     const { take } = getState().recording;
-    if (selectTransport(getState(), PLAY_ALONG)) dispatch(stopPlayback());
+    if (selectTransport(getState(), TAKE)) dispatch(stopPlayback());
     if (take.length === 0) return;
     dispatch(takeCleared());
     dispatch(applyEdit(addEvents(take)));
   };
 }
 
-/** A touch that would pass a limit ends the take, and all before it is kept. */
-export function recordTouch(event: EventDraft): AppThunk {
+/** False if the touch would pass a limit. That ends the take, and all before it is kept. */
+export function recordTouch(event: EventDraft): AppThunk<boolean> {
   return (dispatch, getState) => {
     const limit = passedLimit([...selectEvents(getState()), ...getState().recording.take, event]);
-    if (!limit) return void dispatch(touchRecorded(event));
-    dispatch(finishTake());
-    dispatch(problemShown(`Recording stopped. ${limit}`));
+    if (limit) {
+      dispatch(finishTake());
+      dispatch(problemShown(`Recording stopped. ${limit}`));
+    } else dispatch(touchRecorded(event));
+    return !limit;
   };
 }
 
-/** The sound from `start` on, which is silence before its beginning. */
-function soundFrom({ samples, sampleRate }: Sound, start: number): Sound {
-  const part = silentSound(MAX_SECONDS + 1 - start);
-  const offset = Math.round(start * sampleRate);
-  part.samples.set(samples.subarray(Math.max(0, offset)), Math.max(0, -offset));
-  return part;
+/** Runs the playhead without the haptics, which are left to the fingers. */
+export function runPlayhead(transport: Transport): AppThunk {
+  return dispatch => {
+    dispatch(stopPlayback());
+    dispatch(playbackStarted({ source: TAKE, transport, isFelt: false, next: [] }));
+  };
 }
 
-/** Runs the playhead to record against. The pattern is heard, which leaves the haptics to the fingers. */
-export function playAlong(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { audio, clock }) => {
-    dispatch(stopPlayback());
+/** Counts in, then sounds the pattern and its beat to record against: round and round, with Loop on. */
+export function playAlong(): AppThunk {
+  return (dispatch, getState, { audio, clock }) => {
     const state = getState();
-    const tempo = selectTempo(state);
-    const from = state.editor.playhead;
-    const start = from - (tempo?.countIn ? barSeconds(tempo) : 0);
-    const seconds = MAX_SECONDS - start;
-    const heard = orderEvents([
-      ...sliceEvents(selectEvents(state), start, MAX_SECONDS),
-      ...(tempo ? metronome(tempo, start, MAX_SECONDS) : []),
-    ]);
-    const kept = selectAudibleSound(state);
-    const sounds = [renderSound(heard, seconds), ...(kept ? [soundFrom(kept.sound, start)] : [])];
-    // The playhead and the count on the pad are enough to record by.
-    await audio.play(mixSounds(sounds, seconds), { from: 0, loop: false }).catch(() => {});
-
-    const transport = {
-      startedAt: clock.now() + (from - start) * 1000,
-      from,
-      length: MAX_SECONDS,
-      loop: false,
-    };
-    dispatch(playbackStarted({ source: PLAY_ALONG, transport, isFelt: false, next: [] }));
-    if (tempo) dispatch(feel(metronome(tempo, start, from)));
-    clock.after(
-      seconds * 1000,
-      () => selectTransport(getState(), PLAY_ALONG) === transport && dispatch(finishTake()),
+    const [events, tempo, kept] = [selectEvents(state), selectTempo(state), selectAudibleSound(state)];
+    const loop = state.playback.loop && Boolean(tempo || kept || events.length > 1);
+    const length = loop ? selectPassLength(state) : MAX_SECONDS;
+    const from = state.editor.playhead < length ? state.editor.playhead : 0;
+    const heard = renderSound(
+      orderEvents([...events, ...(tempo ? metronome(tempo, 0, length) : [])]),
+      length,
     );
+    const sound = mixSounds(kept ? [heard, kept.sound] : [heard], length);
+
+    const countIn = tempo?.countIn ? barSeconds(tempo) : 0;
+    const transport = { startedAt: clock.now() + countIn * 1000, from, length, loop };
+    dispatch(runPlayhead(transport));
+    // If sound fails, the playhead and the count on the pad are enough to record by.
+    if (tempo?.countIn) {
+      const clicks = metronome(tempo, from - countIn, from);
+      audio.play(renderSound(clicks, countIn), { from: 0, loop: false }).catch(() => {});
+      dispatch(feel(clicks));
+    }
+    clock.after(countIn * 1000, () => {
+      if (selectTransport(getState(), TAKE) === transport) audio.play(sound, transport).catch(() => {});
+    });
   };
 }
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Pattern } from '../../utils/pattern/types';
 
-export type SaveStatus = 'saved' | 'saving' | 'failed';
+type SaveStatus = 'saved' | 'saving' | 'failed';
 
 interface SavingState {
   /** Working copies that storage does not hold yet, by id. They outlive the Editor. */

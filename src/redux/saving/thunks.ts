@@ -1,7 +1,7 @@
 import { editorClosed, editorOpened } from '../editor/slice';
 import { problemShown } from '../messages/slice';
 import type { AppThunk } from '../types';
-import { saveFailed } from './slice';
+import { editHeld, saveFailed } from './slice';
 import { saveWorkingCopy, workingCopy } from './workingCopy';
 
 export function openPattern(id: string): AppThunk<Promise<void>> {
@@ -35,6 +35,15 @@ export function saveNow(): AppThunk<Promise<void>> {
 export function closePattern(): AppThunk<Promise<void>> {
   return dispatch => {
     dispatch(editorClosed());
+    return dispatch(saveNow());
+  };
+}
+
+/** Saves the open pattern as it is, which brings it back after another device has deleted it. */
+export function keepOpenPattern(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { pattern } = getState().editor;
+    if (pattern) dispatch(editHeld(pattern));
     return dispatch(saveNow());
   };
 }

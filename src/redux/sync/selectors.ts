@@ -7,7 +7,7 @@ import type { SyncPlace, SyncState } from './slice';
 
 type BadgeState = 'synced' | 'syncing' | 'offline' | 'unavailable';
 
-export interface SyncBadge {
+interface SyncBadge {
   state: BadgeState;
   label: string;
   reason: string;

@@ -14,7 +14,7 @@ import { playInTurn, stopPlayback } from '../../redux/playback/thunks';
 import { patternLength, playLength } from '../../utils/pattern/measure';
 import type { Pattern } from '../../utils/pattern/types';
 import { sizeLabel } from '../../utils/words';
-import type { ScreenProps } from '../routes';
+import { useAppNavigation, type ScreenProps } from '../routes';
 import { BackupSheet } from '../shared/BackupSheet';
 import { useOpenPattern } from '../shared/useOpenPattern';
 import { usePlayControl } from '../shared/usePlayControl';
@@ -42,6 +42,7 @@ function Contender({ pattern, seconds }: { pattern: Pattern; seconds: number }):
 
 function Comparison({ patterns }: { patterns: Pattern[] }): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const sheets = useSheets();
   const isPlaying = useAppSelector(state => state.playback.current !== null);
   const seconds = Math.max(...patterns.map(pattern => playLength(pattern.events)));
@@ -54,11 +55,19 @@ function Comparison({ patterns }: { patterns: Pattern[] }): ReactNode {
         ))}
       </ScrollView>
       <View style={layout.footer}>
-        <Button
-          label="Share set"
-          icon="Share"
-          onPress={() => sheets.show(<BackupSheet title="Share set" part={part} />)}
-        />
+        <View style={layout.wrap}>
+          <Button
+            label="Export set"
+            onPress={() => navigation.navigate('Export', { ids: part.ids, setName: part.name })}
+            style={layout.grow}
+          />
+          <Button
+            style={layout.grow}
+            label="Share set"
+            icon="Share"
+            onPress={() => sheets.show(<BackupSheet title="Share set" part={part} />)}
+          />
+        </View>
         <Button
           label={isPlaying ? 'Stop' : 'Play all in turn'}
           icon={isPlaying ? 'Square' : 'Play'}

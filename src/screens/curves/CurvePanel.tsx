@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../component/theme/layout';
+import type { CurveEditing } from '../../component/timeline/useCurveGestures';
 import { Chip } from '../../component/ui/Chip';
 import { IconButton } from '../../component/ui/IconButton';
 import { SliderRow } from '../../component/ui/SliderRow';
@@ -13,14 +14,8 @@ import { LEVEL_RANGE, secondsRange } from '../../utils/sliderRange';
 import { countOf } from '../../utils/words';
 import { Panel } from '../editor/panels/Panel';
 
-interface Props {
+interface Props extends CurveEditing {
   event: HapticEvent;
-  points: CurvePoint[];
-  selectedIndex: number;
-  isDrawing: boolean;
-  onSelect(index: number): void;
-  /** Null clears the curve. */
-  onChange(points: CurvePoint[] | null, selectedIndex: number): void;
 }
 
 export function CurvePanel({

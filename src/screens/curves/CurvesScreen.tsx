@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../component/theme/layout';
-import { useTheme } from '../../component/theme/ThemeProvider';
 import { CurveCanvas } from '../../component/timeline/CurveCanvas';
 import { Choices, type Choice } from '../../component/ui/Choices';
 import { Header } from '../../component/ui/Header';
@@ -11,9 +10,11 @@ import { Screen } from '../../component/ui/Screen';
 import { selectSelectedEvents } from '../../redux/editor/selectors';
 import { applyAndFeel } from '../../redux/editor/thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { EDITOR } from '../../redux/playback/editorPlayback';
+import { selectTransport } from '../../redux/playback/slice';
 import { setCurve, shownCurve } from '../../utils/editing/curveEdits';
 import type { CurveName, CurvePoint, HapticEvent } from '../../utils/pattern/types';
-import { tintOf } from '../../utils/timeline/tints';
+import { ListenButton } from '../editor/ListenButton';
 import { Workbench } from '../editor/Workbench';
 import type { ScreenProps } from '../routes';
 import { eventTitle } from '../shared/eventWords';
@@ -26,7 +27,7 @@ const CURVES: Choice<CurveName>[] = [
 
 function CurveEditor({ event }: { event: HapticEvent }): ReactNode {
   const dispatch = useAppDispatch();
-  const { tints } = useTheme();
+  const transport = useAppSelector(state => selectTransport(state, EDITOR));
   const [name, setName] = useState<CurveName>('intensityCurve');
   const [isDrawing, setIsDrawing] = useState(false);
   const [index, setIndex] = useState(-1);
@@ -34,6 +35,7 @@ function CurveEditor({ event }: { event: HapticEvent }): ReactNode {
 
   const editing = {
     points,
+    isDrawing,
     selectedIndex: index < points.length ? index : -1,
     onSelect(next: number): void {
       commitEntry();
@@ -50,7 +52,6 @@ function CurveEditor({ event }: { event: HapticEvent }): ReactNode {
     setIndex(-1);
   }
 
-  const color = tints[tintOf(name === 'sharpnessCurve' ? 1 : event.sharpness)];
   const toolbar = (
     <>
       <View style={layout.fill}>
@@ -62,17 +63,19 @@ function CurveEditor({ event }: { event: HapticEvent }): ReactNode {
   return (
     <Workbench
       toolbar={toolbar}
+      eventId={event.id}
       renderCanvas={size => (
         <CurveCanvas
           key={`${size.width} ${event.duration}`}
           {...size}
           {...editing}
-          color={color}
-          isDrawing={isDrawing}
+          event={event}
+          name={name}
+          transport={transport}
         />
       )}
     >
-      <CurvePanel {...editing} event={event} isDrawing={isDrawing} />
+      <CurvePanel {...editing} event={event} />
     </Workbench>
   );
 }
@@ -88,7 +91,9 @@ export function CurvesScreen({ navigation }: ScreenProps<'Curves'>): ReactNode {
 
   return (
     <Screen wide>
-      <Header title="Curves" subtitle={event && eventTitle(event)} onBack={navigation.goBack} />
+      <Header title="Curves" subtitle={event && eventTitle(event)} onBack={navigation.goBack}>
+        <ListenButton />
+      </Header>
       {event && <CurveEditor event={event} />}
     </Screen>
   );

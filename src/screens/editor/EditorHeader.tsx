@@ -3,44 +3,28 @@ import { useSheets } from '../../component/sheet/sheets';
 import { Header } from '../../component/ui/Header';
 import { IconButton } from '../../component/ui/IconButton';
 import { Text } from '../../component/ui/Text';
-import { useDevice } from '../../redux/device';
-import { selectEvents } from '../../redux/editor/selectors';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { EDITOR, playEditor, toggleListen } from '../../redux/playback/editorPlayback';
+import { selectArrangement, selectIsDeleted } from '../../redux/editor/selectors';
+import { useAppSelector } from '../../redux/hooks';
 import { selectSaveStatus } from '../../redux/saving/slice';
 import { patternLength } from '../../utils/pattern/measure';
 import { sizeLabel } from '../../utils/words';
 import { useAppNavigation } from '../routes';
-import { usePlayControl } from '../shared/usePlayControl';
+import { ListenButton } from './ListenButton';
 import { EditorMenu, RenameOpenPattern } from './sheets/EditorMenu';
 
-const SAVE_WORDS = { saved: 'Saved', saving: 'Saving…', failed: 'Not saved' };
-
 function Facts(): ReactNode {
-  const events = useAppSelector(selectEvents);
+  const { events } = useAppSelector(selectArrangement);
   const status = useAppSelector(selectSaveStatus);
-  return (
-    <>
-      {sizeLabel(patternLength(events), events.length)} ·{' '}
-      <Text variant="caption" color={status === 'failed' ? 'danger' : 'secondary'}>
-        {SAVE_WORDS[status]}
+  const isRecording = useAppSelector(state => state.recording.take.length > 0);
+  if (useAppSelector(selectIsDeleted) || status === 'failed') {
+    return (
+      <Text variant="caption" color="danger">
+        Not saved
       </Text>
-    </>
-  );
-}
-
-/** Adds sound to Play. Where Play is disabled, it starts and stops the sound by itself. */
-function ListenButton(): ReactNode {
-  const dispatch = useAppDispatch();
-  const { canFeel } = useDevice();
-  const listen = useAppSelector(state => state.settings.listen);
-  const isEmpty = useAppSelector(state => selectEvents(state).length === 0);
-  const { transport, button } = usePlayControl(EDITOR, '', playEditor);
-  return canFeel ? (
-    <IconButton label="Listen" icon="Volume2" isOn={listen} onPress={() => dispatch(toggleListen())} />
-  ) : (
-    <IconButton {...button} label="Listen" isOn={transport !== null} disabled={isEmpty} />
-  );
+    );
+  }
+  const state = isRecording ? 'Recording' : status === 'saved' ? 'Saved' : 'Saving';
+  return `${sizeLabel(patternLength(events), events.length)} · ${state}`;
 }
 
 export function EditorHeader(): ReactNode {

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { EDITOR, playEditor } from '../../redux/playback/editorPlayback';
 import { selectTransport } from '../../redux/playback/slice';
 import { giveFeedback } from '../../redux/playback/thunks';
-import { PLAY_ALONG } from '../../redux/recording/thunks';
+import { TAKE } from '../../redux/recording/thunks';
 import type { AppThunk } from '../../redux/types';
 import type { Adjustment } from '../../utils/editing/adjust';
 import { addEvent, adjust } from '../../utils/editing/edits';
@@ -66,9 +66,7 @@ export function EditorTimeline({ type, ...props }: Props): ReactNode {
       grid={useAppSelector(selectGrid)}
       backdrop={useAppSelector(state => state.sound.kept?.backdrop)}
       restTime={useAppSelector(state => state.editor.playhead)}
-      transport={useAppSelector(
-        state => selectTransport(state, EDITOR) ?? selectTransport(state, PLAY_ALONG),
-      )}
+      transport={useAppSelector(state => selectTransport(state, EDITOR) ?? selectTransport(state, TAKE))}
     />
   );
 }

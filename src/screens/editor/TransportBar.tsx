@@ -10,16 +10,20 @@ import { redone, undone } from '../../redux/editor/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { EDITOR, playEditor } from '../../redux/playback/editorPlayback';
 import { loopToggled } from '../../redux/playback/slice';
+import { TAKE } from '../../redux/recording/thunks';
 import { saveNow } from '../../redux/saving/thunks';
 import type { AppThunk } from '../../redux/types';
 import { useAppNavigation } from '../routes';
 import { SaveProblem } from '../shared/SaveProblem';
 import { usePlayControl } from '../shared/usePlayControl';
+import { DeletedElsewhere } from './DeletedElsewhere';
 
 function PlayButton(): ReactNode {
   const { canFeel } = useDevice();
   const isEmpty = useAppSelector(state => selectArrangement(state).events.length === 0);
   const { button } = usePlayControl(EDITOR, '', playEditor);
+  const take = usePlayControl(TAKE, '', playEditor);
+  if (take.transport) return <IconButton {...take.button} kind="primary" />;
   return canFeel ? (
     <IconButton {...button} kind="primary" disabled={isEmpty} />
   ) : (
@@ -27,12 +31,15 @@ function PlayButton(): ReactNode {
   );
 }
 
-export const TransportBar = memo(function TransportBar(): ReactNode {
+/** On a screen that is about one event, Undo and Redo stop at the steps that are about others. */
+export const TransportBar = memo(function TransportBar({ eventId }: { eventId?: string }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { canFeel } = useDevice();
-  const canUndo = useAppSelector(state => state.editor.past.length + state.recording.take.length > 0);
-  const canRedo = useAppSelector(state => state.editor.future.length > 0);
+  const canTake = (steps: { selection: string[] }[]): boolean =>
+    steps.length > 0 && (!eventId || steps[steps.length - 1].selection.join() === eventId);
+  const canUndo = useAppSelector(state => canTake(state.editor.past) || state.recording.take.length > 0);
+  const canRedo = useAppSelector(state => canTake(state.editor.future));
   const loop = useAppSelector(state => state.playback.loop);
 
   const saveAndExport: AppThunk<Promise<void>> = async (_dispatch, getState) => {
@@ -45,6 +52,7 @@ export const TransportBar = memo(function TransportBar(): ReactNode {
   return (
     <View style={styles.bar}>
       <SaveProblem />
+      <DeletedElsewhere />
       {!canFeel && (
         <Text variant="caption" centred style={styles.notice}>
           Haptics unsupported on this device. Use Listen.

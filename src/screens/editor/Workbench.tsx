@@ -8,16 +8,18 @@ import { TransportBar } from './TransportBar';
 interface Props {
   renderCanvas(size: Size): ReactNode;
   toolbar: ReactNode;
+  /** Given where the screen is about one event. */
+  eventId?: string;
 }
 
 /** The toolbar, a full inspector and the transport bar. */
 const CONTROLS_HEIGHT = 392;
-const LEAST_CANVAS = 184;
+const LEAST_CANVAS = 200;
 const LEAST_KEYBOARD = 120;
 const LEAST_FOR_TRANSPORT = 330;
 
 /** A canvas over its tools. The canvas is sized by the screen alone, so it holds still as panels change. */
-export function Workbench({ renderCanvas, toolbar, children }: PropsWithChildren<Props>): ReactNode {
+export function Workbench({ renderCanvas, toolbar, eventId, children }: PropsWithChildren<Props>): ReactNode {
   const [{ width, height }, onLayout] = useSize();
   const [hasFocus, setHasFocus] = useState(false);
   const [roomiest, setRoomiest] = useState({ width, height });
@@ -41,7 +43,7 @@ export function Workbench({ renderCanvas, toolbar, children }: PropsWithChildren
             {children}
           </View>
           <View style={[styles.column, isTyping && height < LEAST_FOR_TRANSPORT && styles.hidden]}>
-            <TransportBar />
+            <TransportBar eventId={eventId} />
           </View>
         </>
       )}

@@ -59,7 +59,9 @@ function Exporter({
         <View style={styles.details}>
           <Text variant="caption">{format.usage}</Text>
           {!!shipment?.losses.length && (
-            <Notice text={`${shipment.losses.join(' ')} Grey is your design; colour is what will play.`} />
+            <Notice
+              text={['Grey is your design; colour is what will play.', ...shipment.losses].join('\n• ')}
+            />
           )}
           <Card style={styles.preview}>
             <View style={StyleSheet.absoluteFill}>

@@ -1,18 +1,17 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SheetPage } from '../../component/sheet/SheetPage';
+import { layout } from '../../component/theme/layout';
 import { Button } from '../../component/ui/Button';
 import { SwitchRow } from '../../component/ui/Row';
 import { Text } from '../../component/ui/Text';
 import { useAppDispatch } from '../../redux/hooks';
 import { converted, runStep } from '../../redux/importing/thunks';
-import { patternNameOf } from '../../utils/formats/fileName';
 import { importMidi, readMidi, refuseIfMidiTooLarge, type MidiTrack } from '../../utils/formats/midi';
-import type { IncomingFile } from '../../utils/services/files';
 import { countOf } from '../../utils/words';
-import { useOpened } from './useOpened';
+import { useOpened, type MediaFormProps } from './useOpened';
 
-export function FromMidi({ file, whileOpening }: { file: IncomingFile; whileOpening: ReactNode }): ReactNode {
+export function FromMidi({ file, name, skipButton, whileOpening }: MediaFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const [leftOut, setLeftOut] = useState<MidiTrack[]>([]);
   const song = useOpened(
@@ -24,12 +23,23 @@ export function FromMidi({ file, whileOpening }: { file: IncomingFile; whileOpen
   if (!song) return whileOpening;
 
   const chosen = song.tracks.filter(track => !leftOut.includes(track));
-  const add = (): void =>
-    void dispatch(runStep(converted(importMidi(patternNameOf(file.name), song, chosen))));
+  const add = (): void => void dispatch(runStep(converted(importMidi(name, song, chosen))));
   return (
     <SheetPage
       title="From MIDI"
-      footer={<Button label="Add" icon="Plus" kind="primary" disabled={chosen.length === 0} onPress={add} />}
+      footer={
+        <View style={layout.wrap}>
+          {skipButton}
+          <Button
+            label="Add"
+            icon="Plus"
+            kind="primary"
+            disabled={chosen.length === 0}
+            onPress={add}
+            style={layout.grow}
+          />
+        </View>
+      }
     >
       <Text color="secondary">Choose the tracks of {file.name} to feel.</Text>
       <View>

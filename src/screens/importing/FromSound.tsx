@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetPage } from '../../component/sheet/SheetPage';
-import { useSheets } from '../../component/sheet/sheets';
 import { layout } from '../../component/theme/layout';
 import { Button } from '../../component/ui/Button';
 import { Choices, type Choice } from '../../component/ui/Choices';
@@ -18,19 +17,17 @@ import { analyseSound, type Analysis } from '../../utils/audio/analysis';
 import { cutSound, type Span } from '../../utils/audio/excerpt';
 import type { Recording } from '../../utils/audio/recording';
 import { DEFAULT_SOUND_OPTIONS, soundEvents, type SoundOptions } from '../../utils/audio/soundEvents';
-import { patternNameOf } from '../../utils/formats/fileName';
 import { runJob, stage, type Job, type JobWatcher } from '../../utils/job';
 import { MAX_SECONDS } from '../../utils/pattern/limits';
 import { round3 } from '../../utils/pattern/precision';
 import { messageFor } from '../../utils/refusal';
 import type { Sound } from '../../utils/services/audio';
-import type { IncomingFile } from '../../utils/services/files';
 import { LEVEL_RANGE } from '../../utils/sliderRange';
 import { sizeLabel } from '../../utils/words';
 import { usePlayControl } from '../shared/usePlayControl';
 import { useTask } from '../shared/useTask';
 import { SpanPicker } from './SpanPicker';
-import { useOpened } from './useOpened';
+import { useOpened, type MediaFormProps } from './useOpened';
 
 const SOURCE = 'sound preview';
 const SHAPE_HEIGHT = 56;
@@ -45,9 +42,13 @@ function* study(recording: Recording, span: Span): Job<{ sound: Sound; analysis:
   return { sound, analysis: yield* stage(analyseSound(sound), 0.2, 1) };
 }
 
-function SoundForm({ name, recording }: { name: string; recording: Recording }): ReactNode {
+function SoundForm({
+  name,
+  skipButton,
+  recording,
+}: Pick<MediaFormProps, 'name' | 'skipButton'> & { recording: Recording }): ReactNode {
   const dispatch = useAppDispatch();
-  const { close } = useSheets();
+
   const [span, setSpan, latestSpan] = useLatestState({
     start: 0,
     end: Math.min(MAX_SECONDS, recording.seconds),
@@ -78,18 +79,15 @@ function SoundForm({ name, recording }: { name: string; recording: Recording }):
 
   const footer = (
     <View style={layout.wrap}>
-      {result ? (
-        <Button {...button} style={layout.fill} />
-      ) : (
-        <Button label="Cancel" onPress={close} style={layout.fill} />
-      )}
+      {skipButton}
+      <Button {...button} disabled={!result} style={layout.grow} />
       <Button
         label="Add"
         icon="Plus"
         kind="primary"
         disabled={events.length === 0}
         onPress={add}
-        style={layout.fill}
+        style={layout.grow}
       />
     </View>
   );
@@ -116,16 +114,10 @@ function SoundForm({ name, recording }: { name: string; recording: Recording }):
   );
 }
 
-export function FromSound({
-  file,
-  whileOpening,
-}: {
-  file: IncomingFile;
-  whileOpening: ReactNode;
-}): ReactNode {
+export function FromSound({ file, whileOpening, ...form }: MediaFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const recording = useOpened(useCallback(() => dispatch(readRecording(file)), [dispatch, file]));
-  return recording ? <SoundForm name={patternNameOf(file.name)} recording={recording} /> : whileOpening;
+  return recording ? <SoundForm {...form} recording={recording} /> : whileOpening;
 }
 
 const styles = StyleSheet.create({ preview: { minHeight: SHAPE_HEIGHT + 18, justifyContent: 'center' } });

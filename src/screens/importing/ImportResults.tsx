@@ -33,7 +33,7 @@ function Result({ fileName, ids, notes, refusal, isAlone }: FileResult & { isAlo
     <View style={styles.result}>
       <View style={layout.spacedRow}>
         <Icon
-          name={refusal ? 'CircleAlert' : 'CircleCheck'}
+          name={refusal ? 'CircleAlert' : ids.length > 0 ? 'CircleCheck' : 'Info'}
           size={20}
           color={refusal ? 'danger' : 'secondary'}
         />

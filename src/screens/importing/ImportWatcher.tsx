@@ -1,10 +1,17 @@
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SheetPage } from '../../component/sheet/SheetPage';
 import { useSheets } from '../../component/sheet/sheets';
+import { layout } from '../../component/theme/layout';
+import { TARGET } from '../../component/theme/tokens';
 import { Button } from '../../component/ui/Button';
+import { Chip } from '../../component/ui/Chip';
 import { Progress } from '../../component/ui/Progress';
+import { Text } from '../../component/ui/Text';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { filesSkipped } from '../../redux/importing/slice';
 import { endImport } from '../../redux/importing/thunks';
+import { patternNameOf } from '../../utils/formats/fileName';
 import { FromMidi } from './FromMidi';
 import { FromSound } from './FromSound';
 import { ImportResults } from './ImportResults';
@@ -16,15 +23,30 @@ function ImportSheet(): ReactNode {
   useEffect(() => () => dispatch(endImport()), [dispatch]);
 
   if (queue.length === 0) return <ImportResults results={results} />;
-  const { file } = queue[0];
+  const { file, name = patternNameOf(file.name) } = queue[0];
+  const total = results.length + queue.length;
+  // Among several files, what became of the others is still to be shown.
+  const skip = (count: number): void => (total === 1 ? close() : void dispatch(filesSkipped(count)));
+
   const working = (
-    <SheetPage title="Importing" footer={<Button label="Cancel" onPress={close} />}>
-      <Progress label={file.name} value={(results.length + progress) / (results.length + queue.length)} />
+    <SheetPage title="Importing">
+      <View style={layout.spacedRow}>
+        <View style={layout.fill}>
+          <Progress label={file.name} value={(results.length + progress) / total} />
+        </View>
+        <Chip label="Cancel" onPress={() => skip(queue.length)} />
+      </View>
+      <Text variant="caption" style={styles.clearOfButtons}>
+        Files are read on this device, and left as they are.
+      </Text>
     </SheetPage>
   );
-  if (asking === 'sound') return <FromSound key={results.length} file={file} whileOpening={working} />;
-  if (asking === 'midi') return <FromMidi key={results.length} file={file} whileOpening={working} />;
-  return working;
+  if (!asking) return working;
+  const Form = asking === 'sound' ? FromSound : FromMidi;
+  const skipButton = (
+    <Button label={total === 1 ? 'Cancel' : 'Skip'} onPress={() => skip(1)} style={layout.grow} />
+  );
+  return <Form key={results.length} file={file} name={name} skipButton={skipButton} whileOpening={working} />;
 }
 
 /** Shows the import sheet when files arrive, from the picker or from another app. */
@@ -38,3 +60,6 @@ export function ImportWatcher(): ReactNode {
   }, [isImporting, show]);
   return null;
 }
+
+// Keeps Cancel above where Add just was, out of reach of a double tap.
+const styles = StyleSheet.create({ clearOfButtons: { minHeight: TARGET } });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SliderRow } from '../../component/ui/SliderRow';
 import { Text } from '../../component/ui/Text';
@@ -33,8 +33,12 @@ export function SpanPicker({ name, recording, span, onChange }: Props): ReactNod
   const levels = useMemo(() => soundOutline(recording, SHAPE_COLUMNS), [recording]);
   const length = span.end - span.start;
   const shortest = Math.min(0.1, seconds);
-  const choose = (start: number, wanted: number): void =>
+  // A start near the end cuts the length short, but only for as long as it stays there.
+  const asked = useRef(length);
+  function choose(start: number, wanted: number): void {
+    asked.current = wanted;
     onChange({ start, end: Math.min(seconds, start + wanted) });
+  }
   return (
     <View>
       <Text variant="caption" numberOfLines={1}>
@@ -45,7 +49,7 @@ export function SpanPicker({ name, recording, span, onChange }: Props): ReactNod
         label="Start"
         range={range(0, seconds - shortest)}
         value={round3(span.start)}
-        onChange={start => choose(start, length)}
+        onChange={start => choose(start, asked.current)}
       />
       <SliderRow
         label="Length"

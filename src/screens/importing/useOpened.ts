@@ -1,7 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
 import { failed, runStep } from '../../redux/importing/thunks';
+import type { IncomingFile } from '../../utils/services/files';
 import { useTask, type Task } from '../shared/useTask';
+
+/** What the import sheet gives the form for a sound or MIDI file. */
+export interface MediaFormProps {
+  file: IncomingFile;
+  name: string;
+  skipButton: ReactNode;
+  whileOpening: ReactNode;
+}
 
 /** Opens the file that is being imported. If that fails the file is refused, and the import moves on. */
 export function useOpened<Opened>(open: Task<Opened>): Opened | undefined {

@@ -55,8 +55,15 @@ export function LibraryBrowser({ folder, picked, onFolder, onPicked }: Props): R
     ? (id: string) => onPicked(picked.includes(id) ? picked.filter(other => other !== id) : [...picked, id])
     : open;
 
+  function startPattern(): void {
+    // The search would hide the new pattern on the way back.
+    setQuery('');
+    sheets.show(<NewPatternSheet initialFolderId={folder ?? null} />);
+  }
+
   return (
     <>
+      {' '}
       <SearchField value={query} onChange={setQuery}>
         <SortButton />
       </SearchField>
@@ -78,12 +85,7 @@ export function LibraryBrowser({ folder, picked, onFolder, onPicked }: Props): R
         {picked ? (
           <PickBar ids={picked} onDone={() => onPicked(null)} />
         ) : (
-          <Button
-            label="New pattern"
-            icon="Plus"
-            kind="primary"
-            onPress={() => sheets.show(<NewPatternSheet initialFolderId={folder ?? null} />)}
-          />
+          <Button label="New pattern" icon="Plus" kind="primary" onPress={startPattern} />
         )}
       </View>
     </>

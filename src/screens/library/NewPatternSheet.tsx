@@ -28,23 +28,33 @@ export function NewPatternSheet({ initialFolderId }: { initialFolderId: string |
   const [choice, setChoice] = useState(initialFolderId);
   const [folderName, setFolderName] = useState('');
   const [folderProblem, setFolderProblem] = useState<string | null>(null);
-  const existingFolderId = choice === NEW_FOLDER ? null : choice;
 
-  async function create(name: string): Promise<void | null> {
+  /** Makes the folder if it is a new one, and goes on with its id. Null if either step fails. */
+  async function inFolder(next: (folderId: string | null) => unknown): Promise<unknown> {
     const problem = choice === NEW_FOLDER ? nameProblem(folderName, MAX_FOLDER_NAME) : null;
     setFolderProblem(problem);
     if (problem) return null;
-    const folderId = choice === NEW_FOLDER ? await dispatch(createFolder(folderName)) : choice;
-    // If the pattern then fails to save, trying again must not make the folder twice.
-    setChoice(folderId);
-    const [id] = await dispatch(addPatterns([{ name, events: [] }], folderId));
-    await open(id);
+    return dispatch(
+      attempt(async () => {
+        const folderId = choice === NEW_FOLDER ? await dispatch(createFolder(folderName)) : choice;
+        // If the next step fails, trying again must not make the folder twice.
+        setChoice(folderId);
+        await next(folderId);
+      }, "Couldn't create it. Check that there is free space, and try again."),
+    );
   }
 
-  function browseStarters(): void {
-    sheets.close();
-    navigation.navigate('Starters', { folderId: existingFolderId });
-  }
+  const create = (name: string): Promise<unknown> =>
+    inFolder(async folderId => {
+      const [id] = await dispatch(addPatterns([{ name, events: [] }], folderId));
+      await open(id);
+    });
+
+  const browseStarters = (name?: string): Promise<unknown> =>
+    inFolder(folderId => {
+      sheets.close();
+      navigation.navigate('Starters', { folderId, name });
+    });
 
   const choices = [
     { value: null, label: 'No folder' },
@@ -57,39 +67,36 @@ export function NewPatternSheet({ initialFolderId }: { initialFolderId: string |
       action="Create"
       limit={MAX_NAME}
       placeholder="Payment success"
-      onSubmit={name =>
-        dispatch(
-          attempt(
-            () => create(name),
-            "Couldn't create the pattern. Check that there is free space, and try again.",
-          ),
-        )
-      }
+      onSubmit={create}
     >
-      <View>
-        <Text variant="caption">Folder</Text>
-        <Choices label="Folder" choices={choices} value={choice} onChange={setChoice} />
-      </View>
-      {choice === NEW_FOLDER && (
-        <TextField
-          label="Folder name"
-          value={folderName}
-          problem={folderProblem}
-          onChangeText={setFolderName}
-          autoFocus
-        />
+      {name => (
+        <>
+          <View>
+            <Text variant="caption">Folder</Text>
+            <Choices label="Folder" choices={choices} value={choice} onChange={setChoice} />
+          </View>
+          {choice === NEW_FOLDER && (
+            <TextField
+              label="Folder name"
+              value={folderName}
+              problem={folderProblem}
+              onChangeText={setFolderName}
+              autoFocus
+            />
+          )}
+          <View>
+            <Text variant="caption">Or begin with</Text>
+            <View style={layout.chips}>
+              <Chip label="Starters" icon="Sparkles" onPress={() => browseStarters(name)} />
+              <Chip
+                label="Sound or MIDI"
+                icon="Music"
+                onPress={() => inFolder(folderId => void dispatch(pickAndImport(folderId, name)))}
+              />
+            </View>
+          </View>
+        </>
       )}
-      <View>
-        <Text variant="caption">Or begin with</Text>
-        <View style={layout.chips}>
-          <Chip label="Starters" icon="Sparkles" onPress={browseStarters} />
-          <Chip
-            label="Sound or MIDI"
-            icon="Music"
-            onPress={() => dispatch(pickAndImport(existingFolderId))}
-          />
-        </View>
-      </View>
     </NameSheet>
   );
 }

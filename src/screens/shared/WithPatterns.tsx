@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { EmptyState, Loading } from '../../component/ui/EmptyState';
 import { Header } from '../../component/ui/Header';
 import { useAppDispatch } from '../../redux/hooks';
@@ -18,8 +18,18 @@ interface Props {
 export function WithPatterns({ title, ids, children }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  // Read again on coming back from the Editor.
+  const [wanted, setWanted] = useState(ids);
+  useEffect(() => {
+    let hasLeft = false;
+    const stops = [
+      navigation.addListener('blur', () => (hasLeft = true)),
+      navigation.addListener('focus', () => hasLeft && setWanted([...ids])),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [navigation, ids]);
   const { result, failure } = useTask(
-    useCallback(() => Promise.all(ids.map(id => dispatch(readPattern(id)))), [dispatch, ids]),
+    useCallback(() => Promise.all(wanted.map(id => dispatch(readPattern(id)))), [dispatch, wanted]),
   );
   if (result) return children(result);
   return (

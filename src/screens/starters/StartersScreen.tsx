@@ -14,7 +14,7 @@ import { PatternShape } from '../../component/waveform/PatternShape';
 import { playInTurn } from '../../redux/playback/thunks';
 import { findStarters, STARTER_CATEGORIES, type Starter } from '../../utils/starters';
 import { tuneStarter } from '../../utils/starters/tune';
-import type { ScreenProps } from '../routes';
+import type { Routes, ScreenProps } from '../routes';
 import { useOpenPattern } from '../shared/useOpenPattern';
 import { usePlayControl } from '../shared/usePlayControl';
 import { TuneSheet } from './TuneSheet';
@@ -26,10 +26,10 @@ const CATEGORIES = [
 
 const StarterRow = memo(function StarterRow({
   starter,
-  folderId,
+  place,
 }: {
   starter: Starter;
-  folderId: string | null;
+  place: Routes['Starters'];
 }): ReactNode {
   const sheets = useSheets();
   const open = useOpenPattern();
@@ -44,7 +44,7 @@ const StarterRow = memo(function StarterRow({
         corner={starter.category}
         control={<IconButton {...button} kind="filled" />}
         onPress={() =>
-          sheets.show(<TuneSheet starter={starter} folderId={folderId} onAdded={id => open(id, 'replace')} />)
+          sheets.show(<TuneSheet starter={starter} {...place} onAdded={id => open(id, 'replace')} />)
         }
       >
         <PatternShape events={events} height={CARD_SHAPE_HEIGHT} transport={transport} />
@@ -65,7 +65,7 @@ export function StartersScreen({ route, navigation }: ScreenProps<'Starters'>): 
         key={category}
         data={findStarters(query, category)}
         keyExtractor={starter => starter.name}
-        renderItem={({ item }) => <StarterRow starter={item} folderId={route.params.folderId} />}
+        renderItem={({ item }) => <StarterRow starter={item} place={route.params} />}
         ListEmptyComponent={
           <EmptyState title="Nothing found" text="Try a word for the moment, such as “error” or “rain”." />
         }

@@ -22,6 +22,7 @@ import { usePlayControl } from '../shared/usePlayControl';
 interface Props {
   starter: Starter;
   folderId: string | null;
+  name?: string;
   onAdded(id: string): void;
 }
 
@@ -32,7 +33,7 @@ const DIALS = [
   ['speed', 'Speed', factorRange(DIAL_RANGES.speed.min, DIAL_RANGES.speed.max)],
 ] as const;
 
-export function TuneSheet({ starter, folderId, onAdded }: Props): ReactNode {
+export function TuneSheet({ starter, folderId, name = starter.name, onAdded }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { close } = useSheets();
   const [dials, setDials, latestDials] = useLatestState(NEUTRAL_DIALS);
@@ -49,7 +50,7 @@ export function TuneSheet({ starter, folderId, onAdded }: Props): ReactNode {
   const [isAdding, add] = useBusy(async () => {
     const ids = await dispatch(
       attempt(
-        addPatterns([tuneStarter(starter, latestDials())], folderId),
+        addPatterns([{ ...tuneStarter(starter, latestDials()), name }], folderId),
         "Couldn't add the pattern. Try again.",
       ),
     );

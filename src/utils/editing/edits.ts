@@ -1,5 +1,5 @@
 import { MAX_SECONDS, MIN_DURATION } from '../pattern/limits';
-import { passedLimit, patternLength } from '../pattern/measure';
+import { passedLimit, patternLength, pointCount } from '../pattern/measure';
 import { clamp } from '../pattern/precision';
 import { DEFAULT_DURATION, makeEvents, orderEvents, repairEvent } from '../pattern/repair';
 import type { EventDraft, EventType, HapticEvent } from '../pattern/types';
@@ -30,6 +30,17 @@ export function sameEvents(a: readonly HapticEvent[], b: readonly HapticEvent[])
     a.length === b.length &&
     a.every((event, i) => event === b[i] || JSON.stringify(event) === JSON.stringify(b[i]))
   );
+}
+
+/** How many curve points were dropped because a shortened event left them under 1 ms apart. */
+export function pointsSqueezedOut(before: readonly HapticEvent[], after: readonly HapticEvent[]): number {
+  const old = new Map(before.map(event => [event.id, event]));
+  return after.reduce((lost, event) => {
+    const was = old.get(event.id);
+    return was && event.duration > 0 && event.duration < was.duration
+      ? lost + pointCount([was]) - pointCount([event])
+      : lost;
+  }, 0);
 }
 
 /** The events with more among them, which are selected. */

@@ -76,11 +76,12 @@ export function repeat(times: number, period: number): Edit {
   });
 }
 
-export function stretch(factor: number): Edit {
-  return withGroup((_group, { start }) =>
+/** Stretches away from `origin`, which is the selection's own start unless it is given. */
+export function stretch(factor: number, origin?: number): Edit {
+  return withGroup((_group, span) =>
     changeSelected(({ envelope, intensityCurve, sharpnessCurve, ...event }) => ({
       ...event,
-      time: start + (event.time - start) * factor,
+      time: event.time + (event.time - (origin ?? span.start)) * (factor - 1),
       duration: event.duration * factor,
       envelope: envelope.enabled
         ? {

@@ -8,7 +8,7 @@ import {
   TRANSIENT_SECONDS,
 } from './limits';
 import { round3 } from './precision';
-import { barSeconds } from './tempo';
+import { barSeconds, maxLoopBars } from './tempo';
 import type { EventDraft, HapticEvent, Score } from './types';
 
 const MIN_LOOP_SECONDS = 0.1;
@@ -39,7 +39,7 @@ export function loopLength({ events, tempo }: Score): number {
   const bar = barSeconds(tempo);
   // Times are rounded, so an end within 1 ms of a bar line is on it. A tap on the line opens a new bar.
   const barsUsed = Math.ceil((lengthWith(events, 0.002) - 0.001) / bar);
-  return round3(bar * (tempo.loopBars || Math.max(1, barsUsed)));
+  return round3(bar * (Math.min(tempo.loopBars, maxLoopBars(tempo)) || Math.max(1, barsUsed)));
 }
 
 export function pointCount(events: readonly EventDraft[]): number {

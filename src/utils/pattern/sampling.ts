@@ -5,7 +5,7 @@ import { intensityPoints, sharpnessPoints } from './shape';
 import type { CurvePoint, HapticEvent } from './types';
 
 /** Sample `i` is at `start + i * step` seconds. */
-export interface SampleGrid {
+interface SampleGrid {
   start: number;
   step: number;
   count: number;

@@ -5,7 +5,7 @@ import type { Tempo } from './types';
 export const MIN_BPM = 20;
 export const MAX_BPM = 400;
 export const MAX_BEATS_PER_BAR = 16;
-export const STEPS_PER_BEAT = [1, 2, 3, 4, 6];
+const STEPS_PER_BEAT = [1, 2, 3, 4, 6];
 export const DEFAULT_TEMPO: Tempo = { bpm: 120, beatsPerBar: 4, stepsPerBeat: 4, countIn: true, loopBars: 0 };
 
 export function beatSeconds(tempo: Tempo): number {
@@ -26,12 +26,11 @@ export function maxLoopBars(tempo: Tempo): number {
 }
 
 export function repairTempo(draft: Partial<Tempo>): Tempo {
-  const tempo: Tempo = {
+  return {
     bpm: round3(clamp(draft.bpm ?? DEFAULT_TEMPO.bpm, MIN_BPM, MAX_BPM)),
     beatsPerBar: Math.round(clamp(draft.beatsPerBar ?? DEFAULT_TEMPO.beatsPerBar, 1, MAX_BEATS_PER_BAR)),
     stepsPerBeat: STEPS_PER_BEAT.find(steps => steps === draft.stepsPerBeat) ?? DEFAULT_TEMPO.stepsPerBeat,
     countIn: draft.countIn ?? DEFAULT_TEMPO.countIn,
-    loopBars: 0,
+    loopBars: Math.round(clamp(draft.loopBars ?? 0, 0, (MAX_SECONDS * MAX_BPM) / 60)),
   };
-  return { ...tempo, loopBars: Math.round(clamp(draft.loopBars ?? 0, 0, maxLoopBars(tempo))) };
 }

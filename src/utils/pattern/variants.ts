@@ -1,8 +1,8 @@
 import { withSuffix } from './names';
 
-/** "Tap 3" is the third variant of "Tap", which is itself the first. */
+/** "Tap 3" is the third variant of "Tap", which is itself the first. "Error 404" is just a name. */
 function parse(name: string): { stem: string; number: number } {
-  const match = /^(.+) (\d{1,3})$/.exec(name);
+  const match = /^(.+) (\d{1,2})$/.exec(name);
   return match ? { stem: match[1], number: Number(match[2]) } : { stem: name, number: 1 };
 }
 

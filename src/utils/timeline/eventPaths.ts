@@ -1,3 +1,4 @@
+import { valueAt } from '../pattern/curve';
 import { intensityPoints } from '../pattern/shape';
 import type { HapticEvent } from '../pattern/types';
 import { curveArea } from './curvePaths';
@@ -46,7 +47,9 @@ export function eventPaths(
     const right = units(x + event.duration * view.scale);
     const y = yOf(event.intensity, frame);
     const top = units(y);
-    const tint = tintOf(event.sharpness);
+    const tint = tintOf(
+      event.sharpness + (event.sharpnessCurve ? valueAt(event.sharpnessCurve, event.duration / 2) : 0),
+    );
     let outline: string;
 
     if (event.type === 'transient') {

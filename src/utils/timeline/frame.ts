@@ -16,7 +16,7 @@ export const REACH = 22;
 /** From a bar's end to the middle of its resize handle. */
 export const HANDLE_OFFSET = 8;
 /** Paths are written in whole quarter points, as integers turn into text several times faster. */
-export const UNITS = 4;
+const UNITS = 4;
 
 export function frameOf(width: number, height: number): Frame {
   const rulerTop = Math.round(height * 0.29);

@@ -15,7 +15,7 @@ export interface Scene {
   frame: Frame;
 }
 
-export interface Hit {
+interface Hit {
   event: HapticEvent;
   distance: number;
 }

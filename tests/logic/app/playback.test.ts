@@ -65,7 +65,7 @@ test('a count-in is felt, and the take counts from its end', async () => {
   const { dispatch, clock, plays, times } = await openEditor([]);
   const recorder = dispatch(createRecorder());
   dispatch(changeTempo({ bpm: 120 }));
-  await dispatch(playAlong());
+  dispatch(playAlong());
   expect(timesOf(plays()[0].plan.first)).toEqual([0, 0.5, 1, 1.5]);
 
   await clock.advance(1000);
@@ -79,11 +79,23 @@ test('a count-in is felt, and the take counts from its end', async () => {
 
 test('a take keeps all that fits, and is saved when the app leaves the screen', async () => {
   const { dispatch, events, message, appState, getState } = await openEditor(taps(...Array(254).fill(9)));
-  const recorder = dispatch(createRecorder());
+  const onLimit = vi.fn();
+  const recorder = dispatch(createRecorder(onLimit));
   tapPad(recorder, 0);
   appState.set(false);
   await settle();
   expect(getState().library.summaries).toMatchObject([{ eventCount: 255 }]);
   for (const timestamp of [100, 200]) tapPad(recorder, timestamp);
   expect([events().length, message()]).toEqual([256, expect.stringContaining('256 events')]);
+  expect(onLimit).toHaveBeenCalledOnce();
+});
+
+test('a take over a loop goes round with it', async () => {
+  const { dispatch, times } = await openEditor([]);
+  const recorder = dispatch(createRecorder());
+  for (const action of [changeTempo({ bpm: 120, countIn: false }), loopToggled(), playAlong()])
+    dispatch(action);
+  for (const timestamp of [0, 3500]) tapPad(recorder, timestamp);
+  recorder.finish();
+  expect(times()).toEqual([0, 1.5]);
 });

@@ -85,3 +85,18 @@ test('undo keeps the last 50 steps, tempo changes among them', async () => {
   for (let i = 0; i < 60; i++) dispatch(undone());
   expect([pattern().events.length, pattern().tempo]).toEqual([10, undefined]);
 });
+
+test('events can follow a new tempo, in the same undo step', async () => {
+  const { dispatch, times, pattern } = await openEditor(taps(0.5, 1));
+  dispatch(changeTempo({ bpm: 120, loopBars: 8 }));
+  dispatch(changeTempo({ bpm: 40 }, true));
+  expect([times(), pattern().tempo.loopBars]).toEqual([[1.5, 3], 8]);
+  dispatch(undone());
+  expect([times(), pattern().tempo.bpm]).toEqual([[0.5, 1], 120]);
+});
+
+test('squeezing points out of a curve is reported', async () => {
+  expect((await afterEdit([DENSE], adjust(['1'], { duration: 0.01 }))).message()).toContain(
+    '4989 curve points',
+  );
+});

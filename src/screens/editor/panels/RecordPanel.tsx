@@ -11,7 +11,7 @@ import { selectTempo } from '../../../redux/editor/selectors';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectTransport } from '../../../redux/playback/slice';
 import { createRecorder } from '../../../redux/recording/recorder';
-import { PLAY_ALONG, playAlong } from '../../../redux/recording/thunks';
+import { TAKE, playAlong } from '../../../redux/recording/thunks';
 import type { PadTouch } from '../../../utils/editing/recording';
 import { beatSeconds } from '../../../utils/pattern/tempo';
 import type { Tool } from '../Toolbar';
@@ -19,7 +19,7 @@ import { panelHeader } from './Panel';
 
 /** The beats left of the count-in; 0 outside one. */
 function useCountIn(): number {
-  const startsAt = useAppSelector(state => selectTransport(state, PLAY_ALONG)?.startedAt ?? 0);
+  const startsAt = useAppSelector(state => selectTransport(state, TAKE)?.startedAt ?? 0);
   const tempo = useAppSelector(selectTempo);
   const [left, setLeft] = useState(0);
   useEffect(() => {
@@ -38,21 +38,24 @@ function useCountIn(): number {
 
 export const RecordPanel = memo(function RecordPanel({ onTool }: { onTool(tool: Tool): void }): ReactNode {
   const dispatch = useAppDispatch();
-  const [recorder] = useState(() => dispatch(createRecorder()));
-  const isRunning = useAppSelector(state => selectTransport(state, PLAY_ALONG) !== null);
+  const [isFull, setIsFull] = useState(false);
+  const [recorder] = useState(() => dispatch(createRecorder(() => setIsFull(true))));
+  const isRunning = useAppSelector(state => selectTransport(state, TAKE) !== null);
   const count = useAppSelector(state => state.recording.take.length);
   const beatsLeft = useCountIn();
+  const prompt = isFull ? 'No room for more' : count === 0 ? 'Tap, hold or slide' : '';
 
   useEffect(() => recorder.finish, [recorder]);
 
   // Whatever is pressed next ends the take first, so that it acts on the pattern as it is shown.
   function onTouch(touch: PadTouch): void {
+    if (isFull && touch.phase === 'down') return;
     holdEntry(recorder.finish);
     recorder.touch(touch);
   }
   function start(): void {
     holdEntry(recorder.finish);
-    void dispatch(playAlong());
+    dispatch(playAlong());
   }
 
   return (
@@ -61,12 +64,12 @@ export const RecordPanel = memo(function RecordPanel({ onTool }: { onTool(tool: 
         <Text variant="label" numberOfLines={1} style={layout.fill}>
           {count > 0 ? `${count} recorded` : 'Record'}
         </Text>
-        {!isRunning && <Chip label="Play along" icon="Play" onPress={start} />}
+        {!isRunning && !isFull && <Chip label="Play along" icon="Play" onPress={start} />}
         <Chip label="Done" onPress={() => onTool('draw')} />
       </View>
       <TouchPad onTouch={onTouch}>
         <Text variant={beatsLeft > 0 ? 'display' : 'body'} centred>
-          {beatsLeft > 0 ? beatsLeft : count === 0 ? 'Tap, hold or slide' : ''}
+          {beatsLeft || prompt}
         </Text>
       </TouchPad>
     </Card>

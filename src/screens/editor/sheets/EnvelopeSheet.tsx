@@ -44,6 +44,8 @@ function EnvelopeForm({ event }: { event: HapticEvent }): ReactNode {
   // Stages are scaled from what was asked for, or each entry would shrink the earlier ones again.
   const asked = useRef(event.envelope);
   const [wasScaled, setWasScaled] = useState(false);
+  const [sliding, setSliding] = useState<Partial<Envelope>>({});
+  const whileOn = event.intensityCurve && 'It takes the place of the intensity curve, which is kept.';
 
   function change(values: Partial<Envelope>): void {
     const wanted = { ...asked.current, ...values };
@@ -63,7 +65,7 @@ function EnvelopeForm({ event }: { event: HapticEvent }): ReactNode {
     <>
       <SwitchRow
         label="Enable envelope"
-        detail={event.intensityCurve && 'It takes the place of the intensity curve, which is kept.'}
+        detail={event.envelope.enabled ? whileOn : 'Off: its values are kept, but not played.'}
         value={event.envelope.enabled}
         onChange={enabled => change({ enabled })}
       />
@@ -72,7 +74,7 @@ function EnvelopeForm({ event }: { event: HapticEvent }): ReactNode {
           text={`Attack, decay and release were scaled down to fit the event's ${decimals(event.duration)} s.`}
         />
       )}
-      <EnvelopePreview event={event} />
+      <EnvelopePreview event={{ ...event, envelope: { ...event.envelope, ...sliding } }} />
       <View>
         {FIELDS.map(([field, label, range]) => (
           <SliderRow
@@ -80,6 +82,7 @@ function EnvelopeForm({ event }: { event: HapticEvent }): ReactNode {
             label={label}
             range={range}
             value={event.envelope[field]}
+            onSlide={value => setSliding(value === null ? {} : { [field]: value })}
             onChange={value => change({ [field]: value })}
           />
         ))}
@@ -101,7 +104,7 @@ export function EnvelopeSheet(): ReactNode {
 
   const footer = (
     <View style={layout.wrap}>
-      <Button label="Draw curves" icon="Spline" onPress={drawCurves} style={layout.grow} />
+      <Button label="Draw curves" onPress={drawCurves} style={layout.grow} />
       <Button {...button} kind="primary" style={layout.grow} />
     </View>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { SheetPage } from '../../../component/sheet/SheetPage';
 import { useSheets } from '../../../component/sheet/sheets';
 import { layout } from '../../../component/theme/layout';
@@ -15,6 +15,8 @@ import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { appendEvent } from '../../../utils/editing/edits';
 import { eventDetail, eventTitle } from '../../shared/eventWords';
 
+const ROW_HEIGHT = 56;
+
 /** The timeline as a list, for working without sight or gestures. */
 export function EventListSheet(): ReactNode {
   const dispatch = useAppDispatch();
@@ -25,6 +27,14 @@ export function EventListSheet(): ReactNode {
     ? `${events.indexOf(current) + 1} of ${events.length}: ${eventTitle(current)}`
     : 'Nothing selected';
   useAnnouncement(current ? status : null);
+
+  const list = useRef<FlatList>(null);
+  const index = events.indexOf(current);
+  useEffect(() => {
+    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [index]);
+  // Rows of one height can be scrolled to before they have been rendered.
+  const length = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale) ** 1.5;
 
   function edit(id: string): void {
     dispatch(selected([id]));
@@ -65,19 +75,23 @@ export function EventListSheet(): ReactNode {
   return (
     <SheetPage title="Events" isList footer={footer}>
       <FlatList
+        ref={list}
         data={events}
+        getItemLayout={(_events, at) => ({ index: at, length, offset: at * length })}
         extraData={current}
         contentContainerStyle={layout.margins}
         ListEmptyComponent={
           <Text color="secondary">No events yet. Each one that you add here goes after the last.</Text>
         }
         renderItem={({ item }) => (
-          <Row
-            label={eventTitle(item)}
-            detail={eventDetail(item)}
-            isChosen={item === current}
-            onPress={() => edit(item.id)}
-          />
+          <View style={{ height: length }}>
+            <Row
+              label={eventTitle(item)}
+              detail={eventDetail(item)}
+              isChosen={item === current}
+              onPress={() => edit(item.id)}
+            />
+          </View>
         )}
       />
     </SheetPage>

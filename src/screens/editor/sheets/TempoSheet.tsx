@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { SheetPage } from '../../../component/sheet/SheetPage';
 import { Button } from '../../../component/ui/Button';
@@ -30,7 +30,9 @@ export function TempoSheet(): ReactNode {
   const dispatch = useAppDispatch();
   const tempo = useAppSelector(selectTempo);
   const events = useAppSelector(selectEvents);
-  const change = (values: Partial<Tempo> | null): void => dispatch(changeTempo(values));
+  // A first tempo is being matched to the events; a later one is meant to change their speed.
+  const [keepsBeats, setKeepsBeats] = useState(tempo !== undefined);
+  const change = (values: Partial<Tempo> | null): void => dispatch(changeTempo(values, keepsBeats));
   const taps = useRef<number[]>([]);
 
   // The beat is where the finger lands, not where it lifts.
@@ -83,6 +85,14 @@ export function TempoSheet(): ReactNode {
               onChange={stepsPerBeat => change({ stepsPerBeat })}
             />
           </View>
+          {events.length > 0 && (
+            <SwitchRow
+              label="Keep events on their beats"
+              detail="A new BPM speeds them up or slows them down."
+              value={keepsBeats}
+              onChange={setKeepsBeats}
+            />
+          )}
           <SwitchRow
             label="Count-in"
             detail="One bar before you record with Play along."
