@@ -27,7 +27,11 @@ export function touchLikeAPhone(): void {
   function onMove(event: TouchEvent): void {
     const { clientX, clientY } = event.touches[0];
     touch.isGesture ??= isGesture(event, Math.abs(clientX - touch.x) > Math.abs(clientY - touch.y));
-    if (touch.isGesture && event.cancelable) event.preventDefault();
+    // A listener that may cancel would hold up the browser's own scrolling.
+    if (!touch.isGesture) removeEventListener('touchmove', onMove, true);
+    else if (event.cancelable) event.preventDefault();
   }
-  addEventListener('touchmove', onMove, { capture: true, passive: false });
+  const watchMoves = (): void => addEventListener('touchmove', onMove, { capture: true, passive: false });
+  addEventListener('touchend', watchMoves, true);
+  watchMoves();
 }

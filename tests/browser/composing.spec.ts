@@ -125,3 +125,9 @@ test('patterns picked in the Library play one by one and in turn', async ({ app 
     .poll(async () => (await app.plays()).map(({ plan }) => plan.first.layers[0].events[0].intensity))
     .toEqual([0.9, 0.2, 0.9]);
 });
+
+test('the event list follows the selection to the end of a full pattern', async ({ app }) => {
+  await app.edit(Array.from({ length: 256 }, (_, i) => tap(i / 10)));
+  await app.press('Event list', 'Previous event');
+  await expect(app.role('radio', 'Transient at 25.50 s')).toBeInViewport();
+});

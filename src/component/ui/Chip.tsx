@@ -33,7 +33,7 @@ export function Chip({ label, spokenLabel = label, icon, isChosen, isDense, ...p
     >
       <View style={[styles.pill, isDense && styles.dense, { backgroundColor: isChosen ? theme.text : fill }]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
-        <Text color={ink} numberOfLines={1} style={styles.label}>
+        <Text color={ink} numberOfLines={1} maxFontSizeMultiplier={isDense ? 1 : 1.4} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -17,11 +17,17 @@ interface Props {
 export function Header({ title, subtitle, onBack, onRename, children }: PropsWithChildren<Props>): ReactNode {
   const words = (
     <>
-      <Text variant="title" role="heading" numberOfLines={1} ellipsizeMode="middle">
+      <Text
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+      >
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="caption" maxFontSizeMultiplier={1.1} numberOfLines={1} ellipsizeMode="middle">
           {subtitle}
         </Text>
       ) : null}

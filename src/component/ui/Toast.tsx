@@ -27,7 +27,7 @@ export function Toast({ text, isProblem, floats }: Props): ReactNode {
         style={[styles.toast, { backgroundColor: isProblem ? theme.danger : theme.text }]}
       >
         <Icon name={isProblem ? 'CircleAlert' : 'Info'} size={18} color="background" />
-        <Text color="background" style={styles.text}>
+        <Text color="background" maxFontSizeMultiplier={1.3} style={styles.text}>
           {text}
         </Text>
       </View>

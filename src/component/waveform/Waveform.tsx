@@ -15,6 +15,9 @@ interface Props {
 /** A still waveform that fills the width it is given. */
 export const Waveform = memo(function Waveform({ samples, height, behind }: Props): ReactNode {
   const theme = useTheme();
+  const paths = waveformPaths(samples, 0, null).flatMap((d, tint) =>
+    d ? [{ d, stroke: theme.tints[tint] }] : [],
+  );
   return (
     <WaveformCanvas columns={samples.intensity.length} reach={AMPLITUDE} height={height}>
       {behind && (
@@ -25,9 +28,10 @@ export const Waveform = memo(function Waveform({ samples, height, behind }: Prop
           strokeWidth={10}
         />
       )}
-      {waveformPaths(samples, 0, null).map(
-        (path, tint) => path !== '' && <Path key={tint} d={path} stroke={theme.tints[tint]} />,
-      )}
+      {/* Keyed by place, so that a reused list row keeps its views. */}
+      {paths.map((path, place) => (
+        <Path key={place} {...path} />
+      ))}
     </WaveformCanvas>
   );
 });

@@ -21,8 +21,7 @@ export function saveNow(): AppThunk<Promise<void>> {
           await dispatch(saveWorkingCopy(library, pattern));
         } catch {
           if (!getState().saving.failed[pattern.id]) {
-            const advice = 'Keep Thrum open while it tries again, and check that the phone has free space.';
-            dispatch(problemShown(`Couldn't save “${pattern.name}”. ${advice}`));
+            dispatch(problemShown(`Couldn't save “${pattern.name}”. Check that the phone has free space.`));
           }
           dispatch(saveFailed(pattern.id));
         }

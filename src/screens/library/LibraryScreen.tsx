@@ -64,14 +64,16 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
         <Text variant="display" role="heading" style={layout.grow}>
           Patterns
         </Text>
-        <SyncStatus />
-        <IconButton label="Settings" icon="Settings" onPress={() => navigation.navigate('Settings')} />
-        <IconButton
-          label="More"
-          icon="Ellipsis"
-          disabled={status !== 'ready'}
-          onPress={() => sheets.show(<LibraryMenu folder={folder} onPick={() => setPicked([])} />)}
-        />
+        <View style={[layout.row, styles.tools]}>
+          <SyncStatus />
+          <IconButton label="Settings" icon="Settings" onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            label="More"
+            icon="Ellipsis"
+            disabled={status !== 'ready'}
+            onPress={() => sheets.show(<LibraryMenu folder={folder} onPick={() => setPicked([])} />)}
+          />
+        </View>
       </View>
       <SaveProblem />
       {unreadable > 0 && (
@@ -86,4 +88,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 60, paddingLeft: space.lg, paddingRight: 6 } });
+const styles = StyleSheet.create({
+  // With large text, these drop below the title.
+  tools: { flexGrow: 99, flexBasis: 176, justifyContent: 'flex-end' },
+  header: { flexWrap: 'wrap', paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: 6 },
+});

@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 import { SheetPage } from '../../../component/sheet/SheetPage';
 import { useSheets } from '../../../component/sheet/sheets';
 import { layout } from '../../../component/theme/layout';
@@ -15,8 +15,6 @@ import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { appendEvent } from '../../../utils/editing/edits';
 import { eventDetail, eventTitle } from '../../shared/eventWords';
 
-const ROW_HEIGHT = 56;
-
 /** The timeline as a list, for working without sight or gestures. */
 export function EventListSheet(): ReactNode {
   const dispatch = useAppDispatch();
@@ -30,11 +28,13 @@ export function EventListSheet(): ReactNode {
 
   const list = useRef<FlatList>(null);
   const index = events.indexOf(current);
-  useEffect(() => {
+  // A row far down is reached in steps, as the list renders its way there.
+  const isSeeking = useRef(false);
+  const seek = useCallback(() => {
+    isSeeking.current = false;
     if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }, [index]);
-  // Rows of one height can be scrolled to before they have been rendered.
-  const length = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale) ** 1.5;
+  useEffect(seek, [seek]);
 
   function edit(id: string): void {
     dispatch(selected([id]));
@@ -77,21 +77,23 @@ export function EventListSheet(): ReactNode {
       <FlatList
         ref={list}
         data={events}
-        getItemLayout={(_events, at) => ({ index: at, length, offset: at * length })}
+        onContentSizeChange={() => isSeeking.current && seek()}
+        onScrollToIndexFailed={({ averageItemLength }) => {
+          isSeeking.current = true;
+          list.current?.scrollToOffset({ offset: averageItemLength * index, animated: false });
+        }}
         extraData={current}
         contentContainerStyle={layout.margins}
         ListEmptyComponent={
           <Text color="secondary">No events yet. Each one that you add here goes after the last.</Text>
         }
         renderItem={({ item }) => (
-          <View style={{ height: length }}>
-            <Row
-              label={eventTitle(item)}
-              detail={eventDetail(item)}
-              isChosen={item === current}
-              onPress={() => edit(item.id)}
-            />
-          </View>
+          <Row
+            label={eventTitle(item)}
+            detail={eventDetail(item)}
+            isChosen={item === current}
+            onPress={() => edit(item.id)}
+          />
         )}
       />
     </SheetPage>
