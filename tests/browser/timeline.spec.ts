@@ -133,3 +133,13 @@ test('a double tap on a Library row adds no event', async ({ app, page }) => {
   await app.hand.tap(spot);
   await expect(app.button('Undo')).toBeEnabled();
 });
+
+test('with Reduce Motion the playhead moves and the waveform holds still', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.edit([bar(0, 1)]);
+  await app.axis();
+  const atRest = await page.getByTestId('waveform').innerHTML();
+  await app.press('Loop', 'Play');
+  await expect.poll(async () => (await page.getByTestId('playhead').boundingBox()).x).toBeGreaterThan(20);
+  expect(await page.getByTestId('waveform').innerHTML()).toBe(atRest);
+});

@@ -83,8 +83,9 @@ test(`a random walk of ${ACTIONS} actions raises no error and loses no saved edi
 
   async function audit() {
     await failWrites(false);
-    const isEditing = await app.timeline.isVisible();
-    const shown = isEditing && (await app.exported());
+    // The last action may still be on its way out of the Editor.
+    let shown;
+    await expect(async () => (shown = (await app.timeline.isVisible()) && (await app.exported()))).toPass();
     if (shown) await expect(app.text(' · Saved')).toBeVisible();
 
     const stored = await libraryAfterLaunch(app);

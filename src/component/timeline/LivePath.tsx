@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
-import { Path, type PathProps } from 'react-native-svg';
+import { G, Path, type GProps } from 'react-native-svg';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-interface Props<Paths> extends PathProps {
+interface Props<Paths> extends GProps {
   paths: DerivedValue<Paths>;
   part: keyof Paths;
   /** Which of the part's paths, where it has one per tint. */
@@ -16,7 +16,12 @@ function UnmemoisedPath<Paths>({ paths, part, tint, ...props }: Props<Paths>): R
     const drawn = paths.get()[part];
     return { d: (tint === undefined ? (drawn as string) : (drawn as string[])[tint]) || 'M0 0' };
   });
-  return <AnimatedPath animatedProps={animatedProps} fill="none" {...props} />;
+  // The paint is inherited, so that a frame updates nothing but the outline.
+  return (
+    <G fill="none" {...props}>
+      <AnimatedPath animatedProps={animatedProps} />
+    </G>
+  );
 }
 
 /** One of a set of paths that are redrawn on the UI thread, with no render. */

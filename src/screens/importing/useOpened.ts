@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
-import { failed, runStep } from '../../redux/importing/thunks';
+import { failed } from '../../redux/importing/steps';
+import { runStep } from '../../redux/importing/thunks';
 import type { IncomingFile } from '../../utils/services/files';
 import { useTask, type Task } from '../shared/useTask';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Menu } from '../../component/sheet/Menu';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { pickAndImport } from '../../redux/importing/thunks';
-import { selectFolderName, selectSortedSummaries } from '../../redux/libraryView';
+import { selectFolderName, selectSortedSummaries } from '../../redux/library/selectors';
 import { filterSummaries, type FolderFilter } from '../../utils/libraryView';
 import { useAppNavigation } from '../routes';
 import { BackupSheet } from '../shared/BackupSheet';

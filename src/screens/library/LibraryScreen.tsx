@@ -12,7 +12,7 @@ import { Text } from '../../component/ui/Text';
 import { libraryUsable } from '../../redux/diagnostics/actions';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { loadLibrary } from '../../redux/library/loading';
-import { selectIsEmpty } from '../../redux/libraryView';
+import { selectIsEmpty } from '../../redux/library/selectors';
 import type { FolderFilter } from '../../utils/libraryView';
 import { countOf } from '../../utils/words';
 import type { ScreenProps } from '../routes';

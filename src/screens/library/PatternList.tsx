@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, useRef, type ReactNode, type RefObject } from
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../../component/ui/EmptyState';
 import { useAppSelector } from '../../redux/hooks';
-import { selectSortedSummaries } from '../../redux/libraryView';
+import { selectSortedSummaries } from '../../redux/library/selectors';
 import { filterSummaries, type FolderFilter } from '../../utils/libraryView';
 import type { Summary } from '../../utils/storage/summary';
 import { PatternRow } from './PatternRow';

@@ -10,7 +10,7 @@ import { SwipeRow } from '../../component/ui/SwipeRow';
 import { Sweep } from '../../component/waveform/Sweep';
 import { Waveform } from '../../component/waveform/Waveform';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectFolderName } from '../../redux/libraryView';
+import { selectFolderName } from '../../redux/library/selectors';
 import { playPattern } from '../../redux/playback/playPattern';
 import { editedLabel } from '../../utils/libraryView';
 import { decodeThumbnail, outlineSeconds } from '../../utils/pattern/thumbnail';

@@ -9,7 +9,7 @@ import { Screen } from '../../component/ui/Screen';
 import { useDevice } from '../../redux/device';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { pickAndImport } from '../../redux/importing/thunks';
-import { selectIsEmpty } from '../../redux/libraryView';
+import { selectIsEmpty } from '../../redux/library/selectors';
 import { settingsChanged, SNAP_STEPS, type Settings } from '../../redux/settings/slice';
 import { IMPORT_KINDS } from '../importing/words';
 import type { ScreenProps } from '../routes';

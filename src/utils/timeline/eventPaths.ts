@@ -54,9 +54,9 @@ export function eventPaths(
 
     if (event.type === 'transient') {
       const head = event.sharpness < 1 / 3 ? ROUND_HEAD : event.sharpness < 2 / 3 ? SOFT_HEAD : SHARP_HEAD;
-      paths.ticks[tint] += isCrowded
-        ? `M${left - 3} ${top}h6V${floor}h-6z`
-        : `M${left} ${top}h6V${floor}h-12V${top}z${head}`;
+      // In a crowd, a tick is a bar of no width, which leaves only its outline.
+      if (isCrowded) paths.bars[tint] += `M${left} ${top}V${floor}`;
+      else paths.ticks[tint] += `M${left} ${top}h6V${floor}h-12V${top}z${head}`;
       outline = `M${left} ${top}${RING}`;
     } else {
       const points = intensityPoints(event);

@@ -6,7 +6,7 @@ const LONG_NAME = 'Payment went through after the second try, with a soft swell'
 const LONG_FOLDER = 'Checkout flow for the winter campaign 02';
 const envelope = { enabled: true, attack: 0.08, decay: 0.12, sustain: 0.5, release: 0.15 };
 
-export const SHOWPIECE = [
+const SHOWPIECE = [
   tap(0.05, { intensity: 0.55, sharpness: 0.3 }),
   tap(0.15, { intensity: 0.75, sharpness: 0.6 }),
   bar(0.27, 0.5, { intensity: 0.8, sharpness: 0.05, envelope }),
