@@ -83,9 +83,9 @@ test('a failed save is shown, outlives Back, and is retried until it works', asy
   phone.storage.failing.writes = true;
   phone.tapAt(1);
   await phone.dispatch(closePattern());
+  expect(phone.message()).toContain("Couldn't save “Tap”");
   await phone.clock.advance(20_000);
   expect(status()).toBe('failed');
-  expect(phone.message()).toContain("Couldn't save “Tap”");
   expect(timesOf(await phone.dispatch(readPattern(id)))).toEqual([0, 1]);
 
   await phone.dispatch(openPattern(id));
