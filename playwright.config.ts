@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions, PHONE } from './tests/browser/support/chromium';
 
 const port = Number(process.env.PORT ?? 4173);
@@ -9,7 +10,7 @@ export default defineConfig({
   outputDir: '.cache/playwright',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'list',
   // Only guards against hangs: no test measures time.
   timeout: 180_000,
