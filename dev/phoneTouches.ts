@@ -8,7 +8,7 @@ function isGesture(event: TouchEvent, isSideways: boolean): boolean {
   return actions.includes('none') || (isSideways && actions.includes('pan-y'));
 }
 
-/** Takes away two habits of a browser's touch handling that a phone's does not have. */
+/** Takes away the habits of a browser's touch handling that a phone's does not have. */
 export function touchLikeAPhone(): void {
   let touch: { x: number; y: number; beganOnSheet: boolean; isGesture?: boolean } = {
     x: 0,
@@ -30,6 +30,9 @@ export function touchLikeAPhone(): void {
     // A listener that may cancel would hold up the browser's own scrolling.
     if (!touch.isGesture) removeEventListener('touchmove', onMove, true);
     else if (event.cancelable) event.preventDefault();
+    // As on a phone, React's own touch system hears no more of a drag that a gesture has taken.
+    if (touch.isGesture && !(event.target as Element).closest('button, [role=checkbox], [aria-label=Pad]'))
+      event.stopPropagation();
   }
   const watchMoves = (): void => addEventListener('touchmove', onMove, { capture: true, passive: false });
   addEventListener('touchend', watchMoves, true);

@@ -37,7 +37,7 @@ export function CurveCanvas({ width, height, event, name, transport, ...editing 
     [width, height],
   );
   const camera = useCamera(width, event.duration, event.duration);
-  const { start, scale, reveal } = camera;
+  const { picture, pictureWidth, reveal } = camera;
   const { gesture, shown } = useCurveGestures(camera, frame, editing);
 
   const selectedTime: number | undefined = editing.points[editing.selectedIndex]?.time;
@@ -49,11 +49,12 @@ export function CurveCanvas({ width, height, event, name, transport, ...editing 
   const patternTime = usePlayhead(transport, 0);
   const playhead = useDerivedValue(() => patternTime.get() - eventStart);
   const paths = useDerivedValue(() => {
-    const view = { start: start.get(), scale: scale.get() };
+    const view = picture.get();
+    const wide = { ...frame, width: pictureWidth };
     const { points, index } = shown.get();
     return {
-      area: curveArea(points, 0, frame.floor - frame.top, view, frame),
-      dots: dotsPath(points, view, frame),
+      area: curveArea(points, 0, frame.floor - frame.top, view, wide),
+      dots: dotsPath(points, view, wide),
       chosen: points[index] ? dotPath(points[index], view, frame) : '',
     };
   });

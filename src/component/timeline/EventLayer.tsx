@@ -15,13 +15,13 @@ interface Props {
 
 export const EventLayer = memo(function EventLayer({
   scratch: { shown },
-  camera: { start, scale },
+  camera: { picture, pictureWidth },
   frame,
 }: Props): ReactNode {
   const theme = useTheme();
   const paths = useDerivedValue(() => {
     const { events, selection } = shown.get();
-    return eventPaths(events, selection, { start: start.get(), scale: scale.get() }, frame);
+    return eventPaths(events, selection, picture.get(), { ...frame, width: pictureWidth });
   });
   return (
     <>

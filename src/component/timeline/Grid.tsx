@@ -11,6 +11,7 @@ import { layout } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Camera } from './camera';
 import { LivePath } from './LivePath';
+import { Picture } from './Picture';
 import { RulerLabels } from './RulerLabels';
 
 interface Props {
@@ -28,45 +29,47 @@ interface Props {
  */
 export function Grid({ camera, frame, end, tempo, backdrop, children }: PropsWithChildren<Props>): ReactNode {
   const theme = useTheme();
-  const { start, scale } = camera;
+  const { picture, pictureWidth: width } = camera;
   const height = frame.height - frame.rulerTop;
   const steps = useMemo(() => rulerSteps(tempo), [tempo]);
   const paths = useDerivedValue(() => {
-    const view = { start: start.get(), scale: scale.get() };
+    const view = picture.get();
     const { major, minor } = stepFor(steps, view.scale);
     const endX = Math.max(0, xOf(end, view));
     return {
-      minor: gridPath(minor, view, frame.width, frame.rulerBottom + 6, frame.floor),
-      major: gridPath(major, view, frame.width, frame.rulerTop + 8, frame.floor),
+      minor: gridPath(minor, view, width, frame.rulerBottom + 6, frame.floor),
+      major: gridPath(major, view, width, frame.rulerTop + 8, frame.floor),
       sound: backdrop ? backdropPath(backdrop, view, frame) : '',
       beyond:
-        endX < frame.width
-          ? `M${units(endX)} ${units(frame.rulerTop)}H${units(frame.width)}V${units(frame.height)}H${units(endX)}z`
+        endX < width
+          ? `M${units(endX)} ${units(frame.rulerTop)}H${units(width)}V${units(frame.height)}H${units(endX)}z`
           : '',
     };
   });
   return (
     <View style={[layout.overlay, { top: frame.rulerTop, backgroundColor: theme.card }]}>
-      <Svg
-        width={frame.width}
-        height={height}
-        viewBox={`0 ${units(frame.rulerTop)} ${units(frame.width)} ${units(height)}`}
-        aria-hidden
-      >
-        <LivePath paths={paths} part="minor" stroke={theme.raised} strokeWidth={units(1)} />
-        <LivePath paths={paths} part="major" stroke={theme.line} strokeWidth={units(1)} />
-        {backdrop && (
-          <LivePath
-            paths={paths}
-            part="sound"
-            fill={theme.secondary}
-            fillOpacity={0.25}
-            testID="sound-outline"
-          />
-        )}
-        <LivePath paths={paths} part="beyond" fill={theme.background} fillOpacity={0.7} />
-        {children}
-      </Svg>
+      <Picture camera={camera}>
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`0 ${units(frame.rulerTop)} ${units(width)} ${units(height)}`}
+          aria-hidden
+        >
+          <LivePath paths={paths} part="minor" stroke={theme.raised} strokeWidth={units(1)} />
+          <LivePath paths={paths} part="major" stroke={theme.line} strokeWidth={units(1)} />
+          {backdrop && (
+            <LivePath
+              paths={paths}
+              part="sound"
+              fill={theme.secondary}
+              fillOpacity={0.25}
+              testID="sound-outline"
+            />
+          )}
+          <LivePath paths={paths} part="beyond" fill={theme.background} fillOpacity={0.7} />
+          {children}
+        </Svg>
+      </Picture>
       <RulerLabels camera={camera} frame={frame} steps={steps} tempo={tempo} />
     </View>
   );

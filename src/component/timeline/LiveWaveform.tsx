@@ -10,6 +10,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { WaveformCanvas } from '../waveform/WaveformCanvas';
 import type { Camera } from './camera';
 import { LivePath } from './LivePath';
+import { Picture } from './Picture';
 import type { Scratch } from './scratch';
 
 interface Props {
@@ -25,19 +26,20 @@ const COLUMN_WIDTH = 3;
 /** The waveform over the timeline, on the same time axis. It swells under the moving playhead. */
 export const LiveWaveform = memo(function LiveWaveform({
   scratch: { shown },
-  camera: { start, scale },
+  camera,
   frame,
   playhead,
   isPlaying,
 }: Props): ReactNode {
   const { tints } = useTheme();
   const isStill = useReducedMotion();
-  const columns = frame.width / COLUMN_WIDTH;
+  const { picture, pictureWidth } = camera;
+  const columns = pictureWidth / COLUMN_WIDTH;
 
   const sampled = useDerivedValue(() => {
-    const step = COLUMN_WIDTH / scale.get();
-    const left = timeAt(0, { start: start.get(), scale: scale.get() }) / step;
-    // Columns keep their place in time while scrolling, or they would shimmer.
+    const step = COLUMN_WIDTH / picture.get().scale;
+    const left = timeAt(0, picture.get()) / step;
+    // Columns keep their place in time from one picture to the next, or they would shimmer.
     const first = Math.floor(left);
     const samples = sampleWaveform(shown.get().events, {
       start: first * step,
@@ -59,11 +61,13 @@ export const LiveWaveform = memo(function LiveWaveform({
 
   return (
     <View style={layout.overlay} testID="waveform">
-      <WaveformCanvas columns={columns} reach={AMPLITUDE * 1.25} height={frame.rulerTop}>
-        {tints.map((color, tint) => (
-          <LivePath key={tint} paths={paths} part="columns" tint={tint} stroke={color} />
-        ))}
-      </WaveformCanvas>
+      <Picture camera={camera}>
+        <WaveformCanvas columns={columns} reach={AMPLITUDE * 1.25} height={frame.rulerTop}>
+          {tints.map((color, tint) => (
+            <LivePath key={tint} paths={paths} part="columns" tint={tint} stroke={color} />
+          ))}
+        </WaveformCanvas>
+      </Picture>
     </View>
   );
 });

@@ -5,6 +5,7 @@ import type { Point } from '../../utils/timeline/hitTest';
 import { useTheme } from '../theme/ThemeProvider';
 import { LivePath } from './LivePath';
 
+/** In the picture's points. */
 export type Corners = [Point, Point] | null;
 
 export function SelectionBox({ corners }: { corners: SharedValue<Corners> }): ReactNode {

@@ -1,5 +1,13 @@
 import { useMemo } from 'react';
-import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  useDerivedValue,
+  useSharedValue,
+  withDecay,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { OVERSCAN, pictureFor, stillServes } from '../../utils/timeline/picture';
 import { lastStart, pin, scaleToFit, xOf, type Axis, type Viewport } from '../../utils/timeline/viewport';
 
 /** A time axis that scrolls and zooms. Its functions are worklets. */
@@ -7,6 +15,10 @@ export interface Camera {
   axis: Axis;
   start: SharedValue<number>;
   scale: SharedValue<number>;
+  isPinching: SharedValue<boolean>;
+  /** The wider view that paths are drawn for. It follows only when it must. */
+  picture: DerivedValue<Viewport>;
+  pictureWidth: number;
   view(): Viewport;
   /** Shows `time` at `x`, at this scale. */
   show(time: number, x: number, scale: number): void;
@@ -23,8 +35,18 @@ const VISIBLE_FLING_MS = 900;
 
 export function useCamera(width: number, seconds: number, firstSeconds: number): Camera {
   const start = useSharedValue(0);
-  const scale = useSharedValue(scaleToFit(firstSeconds, { width, seconds }));
+  const firstScale = scaleToFit(firstSeconds, { width, seconds });
+  const scale = useSharedValue(firstScale);
   const flung = useSharedValue({ at: 0, speed: 0 });
+
+  const isPinching = useSharedValue(false);
+  const lastPicture = useSharedValue(pictureFor({ start: 0, scale: firstScale }));
+  // Derived, so that new paths and their placement reach the screen in the same frame.
+  const picture = useDerivedValue(() => {
+    const now = { start: start.get(), scale: scale.get() };
+    if (!stillServes(lastPicture.get(), now, width, isPinching.get())) lastPicture.set(pictureFor(now));
+    return lastPicture.get();
+  });
 
   return useMemo(() => {
     const axis = { width, seconds };
@@ -56,6 +78,18 @@ export function useCamera(width: number, seconds: number, firstSeconds: number):
       flung.set({ at: 0, speed: 0 });
       return speed > STILL_SPEED && Date.now() - at < VISIBLE_FLING_MS;
     };
-    return { axis, start, scale, view, show, reveal, fling, halt };
-  }, [width, seconds, start, scale, flung]);
+    return {
+      axis,
+      start,
+      scale,
+      isPinching,
+      picture,
+      pictureWidth: width + 2 * OVERSCAN,
+      view,
+      show,
+      reveal,
+      fling,
+      halt,
+    };
+  }, [width, seconds, start, scale, flung, isPinching, picture]);
 }

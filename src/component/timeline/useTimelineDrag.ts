@@ -41,7 +41,7 @@ export function useTimelineDrag({
   onSelect,
   onSeek,
 }: Options): PanGesture {
-  const { view, show, fling } = camera;
+  const { view, show, fling, picture } = camera;
   const { stored, shown, preview, revert } = scratch;
   const current = useSharedValue<Drag | null>(null);
   const finger = useSharedValue<Point>({ x: 0, y: 0 });
@@ -65,7 +65,11 @@ export function useTimelineDrag({
       const anchor = { x: xOf(time, view()), y };
       const { events, selection } = stored.get();
       const boxed = eventsInBox(anchor, finger.get(), { events, selection, view: view(), frame });
-      corners.set([anchor, finger.get()]);
+      const inPicture = (point: Point): Point => ({
+        x: xOf(timeAt(point.x, view()), picture.get()),
+        y: point.y,
+      });
+      corners.set([inPicture(anchor), inPicture(finger.get())]);
       shown.set({ events, selection: Array.from(new Set([...selection, ...boxed])) });
     } else preview(drag.ids, dragAdjustment(drag, offset(), grid));
   }

@@ -27,7 +27,7 @@ interface Touching {
 
 /** Zooms on a pinch, and calls the worklet `onTap` for a touch that was no scroll, pinch or end to a fling. */
 export function useTouch(
-  { view, show, halt }: Camera,
+  { view, show, halt, isPinching }: Camera,
   onTap: (touch: Touch, onScreen: Point) => void,
 ): Touching {
   const touch = useSharedValue<Touch>({ x: 0, y: 0, time: 0, isPinch: false, stoppedFling: false });
@@ -43,12 +43,17 @@ export function useTouch(
     onActivate: event => {
       'worklet';
       touch.set({ ...touch.get(), isPinch: true });
+      isPinching.set(true);
       grip.set({ time: timeAt(event.focalX, view()), scale: view().scale / event.scale });
     },
     onUpdate: event => {
       'worklet';
       // As one finger lifts, the focal point jumps to the other.
       if (event.numberOfPointers > 1) show(grip.get().time, event.focalX, grip.get().scale * event.scale);
+    },
+    onDeactivate: () => {
+      'worklet';
+      isPinching.set(false);
     },
   });
   const tap = useTapGesture({

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../utils/pattern/precision';
 import { space } from '../theme/tokens';
@@ -14,6 +14,9 @@ interface Props extends Omit<SliderProps, 'onSlide' | 'onCommit'> {
   onChange(value: number): void;
 }
 
+/** The thumb moves every frame; the number need not change faster than it can be read. */
+const READOUT_MS = 60;
+
 /** Shows up to three decimals where the range's usual number would hide part of the value. */
 function spell(value: number, decimals: number): string {
   const usual = value.toFixed(decimals);
@@ -24,10 +27,19 @@ function spell(value: number, decimals: number): string {
 export function SliderRow({ onChange, onSlide, ...slider }: Props): ReactNode {
   const { label, value, range } = slider;
   const [sliding, setSliding] = useState<number | null>(null);
+  const latest = useRef<number | null>(undefined);
   const slide = useCallback(
     (next: number | null) => {
-      setSliding(next);
-      onSlide?.(next);
+      const isWaiting = latest.current !== undefined;
+      latest.current = next;
+      const show = (): void => {
+        if (latest.current === undefined) return;
+        setSliding(latest.current);
+        onSlide?.(latest.current);
+        latest.current = undefined;
+      };
+      if (next === null) show();
+      else if (!isWaiting) setTimeout(show, READOUT_MS);
     },
     [onSlide],
   );

@@ -24,7 +24,7 @@ const SHARP_HEAD = 'm0 -30l30 30l-30 30l-30 -30z';
 const RING = 'm-44 0a44 44 0 0 1 88 0a44 44 0 0 1 -88 0';
 
 /** With less width than this for each event, heads and outlines would only hide one another. */
-const DETAIL_ROOM = 5;
+const DETAIL_ROOM = 6;
 
 export function eventPaths(
   events: readonly HapticEvent[],

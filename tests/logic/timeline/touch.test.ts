@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { makeEvents } from '../../../src/utils/pattern/repair';
 import { beginDrag, dragAdjustment } from '../../../src/utils/timeline/drag';
 import { frameOf } from '../../../src/utils/timeline/frame';
+import { pictureFor, stillServes } from '../../../src/utils/timeline/picture';
 import { selectionAfterTap } from '../../../src/utils/timeline/tap';
 import { taps } from '../support/openEditor';
 
@@ -42,4 +43,11 @@ test.each([
 test('a selection moves as one, and stops at both ends', () => {
   const drag = beginDrag({ x: 316, y: 250 }, scene([BAR, ...taps(3, 29)], ['1', '2', '3']), false);
   expect([-5, 0.52, 5].map(offset => dragAdjustment(drag, offset, 0.05).shift)).toEqual([-1, 0.5, 1]);
+});
+
+test('the picture is drawn again before an edge of it shows, and is never left stretched', () => {
+  const picture = pictureFor({ start: 5, scale: 100 });
+  const serves = (start, scale, isPinching) => stillServes(picture, { start, scale }, 390, isPinching);
+  expect([5.7, 4.3, 5.8, 4.2].map(start => serves(start, 100, false))).toEqual([true, true, false, false]);
+  expect([serves(5, 120, true), serves(5, 140, true), serves(5, 120, false)]).toEqual([true, false, false]);
 });
