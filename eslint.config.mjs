@@ -14,6 +14,12 @@ function forbidImports(files, folders) {
   };
 }
 
+const NOT_TEXT = ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"])';
+const BARE_TEXT = [
+  `${NOT_TEXT} > JSXText[value=/\\S|^ +$/]`,
+  `${NOT_TEXT} > JSXExpressionContainer > :matches(Literal, TemplateLiteral)`,
+];
+
 export default defineConfig(
   { ignores: ['.cache', 'ios', 'android', 'functions/lib', 'tests/fixtures'] },
   js.configs.recommended,
@@ -37,6 +43,18 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...BARE_TEXT.map(selector => ({
+          selector,
+          message: 'A browser shows text outside <Text>, but on a phone it is an error.',
+        })),
+      ],
     },
   },
   forbidImports('src/navigation/**', ['native']),

@@ -63,7 +63,6 @@ export function LibraryBrowser({ folder, picked, onFolder, onPicked }: Props): R
 
   return (
     <>
-      {' '}
       <SearchField value={query} onChange={setQuery}>
         <SortButton />
       </SearchField>
