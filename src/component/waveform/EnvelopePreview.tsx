@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
-import { envelopePoints, fitEnvelope } from '../../utils/pattern/envelope';
+import { envelopeShape } from '../../utils/pattern/envelope';
 import type { HapticEvent } from '../../utils/pattern/types';
 import { tintOf } from '../../utils/timeline/tints';
 import { useTheme } from '../theme/ThemeProvider';
@@ -19,7 +19,7 @@ export function EnvelopePreview({
   const theme = useTheme();
   const [{ width }, onLayout] = useSize();
   const color = envelope.enabled ? theme.tints[tintOf(sharpness)] : theme.line;
-  const shape = envelopePoints(fitEnvelope({ ...envelope, enabled: true }, duration), duration);
+  const shape = envelopeShape(envelope, duration);
   const points = [{ time: 0, value: 0 }, ...shape, { time: duration, value: 0 }].map(
     ({ time, value }) =>
       `${INSET + (time / duration) * (width - 2 * INSET)},${HEIGHT - INSET - value * (HEIGHT - 2 * INSET)}`,

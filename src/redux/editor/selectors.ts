@@ -27,3 +27,7 @@ export const selectIsDeleted = createSelector(
   (summaries, id) => summaries.some(summary => summary.deletedAt && summary.id === id),
   { memoize: lruMemoize },
 );
+
+/** The selected events at time 0, to be felt at once. */
+export const selectAudition = (state: RootState): HapticEvent[] =>
+  selectSelectedEvents(state).map(event => ({ ...event, time: 0 }));

@@ -8,7 +8,7 @@ import { countOf } from '../../utils/words';
 import { noticeShown, problemShown } from '../messages/slice';
 import { feel, giveFeedback } from '../playback/thunks';
 import type { AppThunk } from '../types';
-import { selectEvents, selectSelectedEvents, selectTempo } from './selectors';
+import { selectAudition, selectEvents, selectSelectedEvents, selectTempo } from './selectors';
 import { edited, eventsCopied, selected } from './slice';
 
 /** Applies an edit, with any new tempo, as one undo step; as none if it changes nothing. False if refused. */
@@ -39,8 +39,7 @@ export function applyEdit(edit: Edit, change?: Pick<Score, 'tempo'>): AppThunk<b
 /** Applies an edit to one event, and lets that event be felt. */
 export function applyAndFeel(edit: Edit): AppThunk {
   return (dispatch, getState) => {
-    if (dispatch(applyEdit(edit)))
-      dispatch(feel(selectSelectedEvents(getState()).map(event => ({ ...event, time: 0 }))));
+    if (dispatch(applyEdit(edit))) dispatch(feel(selectAudition(getState())));
   };
 }
 

@@ -1,5 +1,6 @@
 import { indexAfter, simplifyCurve } from '../pattern/curve';
-import { envelopePoints, fitEnvelope } from '../pattern/envelope';
+import { envelopeShape } from '../pattern/envelope';
+import { mapValues, steady } from '../pattern/levels';
 import { clamp, round3 } from '../pattern/precision';
 import { intensityPoints, sharpnessPoints } from '../pattern/shape';
 import type { CurveName, CurvePoint, HapticEvent } from '../pattern/types';
@@ -12,12 +13,10 @@ import { changeSelected, type Edit } from './edits';
 const DRAWING_TOLERANCE = 0.02;
 
 export function shownCurve(event: HapticEvent, name: CurveName): CurvePoint[] {
-  const flat = (value: number): CurvePoint[] => [0, event.duration].map(time => ({ time, value }));
-  if (name === 'intensityCurve') return intensityPoints(event) ?? flat(1);
-  return (sharpnessPoints(event) ?? flat(0)).map(({ time, value }) => ({
-    time,
-    value: round3(event.sharpness + value),
-  }));
+  if (name === 'intensityCurve') return intensityPoints(event) ?? steady(1, event.duration);
+  return mapValues(sharpnessPoints(event) ?? steady(0, event.duration), shift =>
+    round3(event.sharpness + shift),
+  );
 }
 
 /** Sets the selected event's curve, or clears it with null. An intensity curve turns the envelope off. */
@@ -27,7 +26,7 @@ export function setCurve(name: CurveName, points: CurvePoint[] | null): Edit {
       ? { ...event, intensityCurve: points ?? undefined, envelope: { ...event.envelope, enabled: false } }
       : {
           ...event,
-          sharpnessCurve: points?.map(({ time, value }) => ({ time, value: value - event.sharpness })),
+          sharpnessCurve: points ? mapValues(points, value => value - event.sharpness) : undefined,
         },
   );
 }
@@ -67,6 +66,5 @@ export const CURVE_SHAPES: Record<string, (event: HapticEvent) => CurvePoint[]> 
   'Ramp down': ({ duration }) => traced(duration, 1, part => 1 - part),
   Swell: ({ duration }) => traced(duration, 8, part => Math.sin(Math.PI * part) ** 2),
   Pulse: ({ duration }) => traced(duration, 8, part => Math.sin(4 * Math.PI * part) ** 2),
-  'From envelope': ({ envelope, duration }) =>
-    envelopePoints(fitEnvelope({ ...envelope, enabled: true }, duration), duration),
+  'From envelope': ({ envelope, duration }) => envelopeShape(envelope, duration),
 };

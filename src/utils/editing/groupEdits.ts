@@ -1,4 +1,5 @@
 import { stretchCurve } from '../pattern/curve';
+import { mapValues } from '../pattern/levels';
 import { MAX_EVENTS, TOO_MANY_EVENTS } from '../pattern/limits';
 import { eventEnd, patternLength } from '../pattern/measure';
 import { round3, snapTo } from '../pattern/precision';
@@ -125,9 +126,6 @@ export function scaleLevels(intensity: number, sharpness: number): Edit {
     ...event,
     intensity: event.intensity * intensity,
     sharpness: event.sharpness * sharpness,
-    sharpnessCurve: event.sharpnessCurve?.map(({ time, value }) => ({
-      time,
-      value: value * sharpness,
-    })),
+    sharpnessCurve: event.sharpnessCurve && mapValues(event.sharpnessCurve, value => value * sharpness),
   }));
 }

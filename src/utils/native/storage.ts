@@ -3,7 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/storage';
-import { inBatches } from '../storage/batches';
+import { chunks } from '../chunks';
 import { markForBackup } from './markForBackup';
 
 /** Before Android 12, SQLite takes at most 999 values in one statement. */
@@ -17,12 +17,12 @@ function storageNamed(name: string): KeyValueStorage {
   return {
     getAllKeys: () => database.getAllKeys(),
     async getMany(keys) {
-      const batches = await Promise.all(inBatches(keys, KEYS_PER_CALL).map(batch => database.getMany(batch)));
+      const batches = await Promise.all(chunks(keys, KEYS_PER_CALL).map(batch => database.getMany(batch)));
       return Object.assign({}, ...batches);
     },
     setMany: entries => database.setMany(entries),
     async removeMany(keys) {
-      for (const batch of inBatches(keys, KEYS_PER_CALL)) await database.removeMany(batch);
+      for (const batch of chunks(keys, KEYS_PER_CALL)) await database.removeMany(batch);
     },
   };
 }

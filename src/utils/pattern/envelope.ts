@@ -59,3 +59,8 @@ export function envelopePoints(envelope: Envelope, duration: number): CurvePoint
   }
   return points;
 }
+
+/** The shape that an envelope has, or would have if it were turned on. */
+export function envelopeShape(envelope: Envelope, duration: number): CurvePoint[] {
+  return envelopePoints(fitEnvelope({ ...envelope, enabled: true }, duration), duration);
+}

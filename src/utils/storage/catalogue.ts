@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../services/storage';
-import { inBatches } from './batches';
+import { chunks } from '../chunks';
 import { folderRecord, type FolderRecord } from './folderRecord';
 import { FOLDER, idsUnder, PATTERN, SUMMARY, SUMMARY_PAGE } from './keys';
 import { decodePattern } from './patternRecord';
@@ -29,7 +29,7 @@ async function rebuildSummaries(
   catalogue: Catalogue,
   ids: readonly string[],
 ): Promise<void> {
-  for (const batch of inBatches(ids, REBUILD_BATCH)) {
+  for (const batch of chunks(ids, REBUILD_BATCH)) {
     const texts = await storage.getMany(batch.map(id => PATTERN + id));
     for (const id of batch) {
       const pattern = decodePattern(texts[PATTERN + id] ?? '').value;
@@ -83,7 +83,7 @@ export async function bindLooseSummaries(storage: KeyValueStorage, catalogue: Ca
   const { summaries, loose } = catalogue;
   if (loose.size <= Math.max(FEW_LOOSE, summaries.size / 20)) return;
 
-  const pages = inBatches([...summaries.values()], PAGE_SIZE);
+  const pages = chunks([...summaries.values()], PAGE_SIZE);
   while (pages.length < catalogue.pageCount) pages.push([]);
   await storage.setMany(
     Object.fromEntries(pages.map((page, i) => [SUMMARY_PAGE + i, summaryList.encode({ summaries: page })])),

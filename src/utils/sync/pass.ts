@@ -1,5 +1,5 @@
 import type { CloudEntry, CloudProblem } from '../services/cloud';
-import { inBatches } from '../storage/batches';
+import { chunks } from '../chunks';
 import type { Unreadable } from '../storage/document';
 import type { Library } from '../storage/library';
 import { mayUseAccount } from './account';
@@ -74,7 +74,7 @@ async function exchange(context: SyncContext, isCancelled: () => boolean): Promi
   }
   await clearOldTombstones(context, listing).catch(() => failures++);
   const ids = await records.withLibrary(library => outOfStep(library, listing));
-  for (const batch of inBatches(ids.filter(isReadable), BATCH_SIZE)) {
+  for (const batch of chunks(ids.filter(isReadable), BATCH_SIZE)) {
     if (isCancelled()) break;
     const failed = await syncPatterns(context, batch, listing);
     failures += failed;

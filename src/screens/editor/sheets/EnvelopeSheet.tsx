@@ -8,7 +8,7 @@ import { Notice } from '../../../component/ui/Notice';
 import { SwitchRow } from '../../../component/ui/Row';
 import { SliderRow } from '../../../component/ui/SliderRow';
 import { EnvelopePreview } from '../../../component/waveform/EnvelopePreview';
-import { selectSelectedEvents } from '../../../redux/editor/selectors';
+import { selectAudition } from '../../../redux/editor/selectors';
 import { applyAndFeel } from '../../../redux/editor/thunks';
 import { useAppDispatch } from '../../../redux/hooks';
 import { playInTurn } from '../../../redux/playback/thunks';
@@ -34,7 +34,7 @@ const FIELDS = [
 
 function playSelected(): AppThunk {
   return (dispatch, getState) => {
-    const events = selectSelectedEvents(getState()).map(event => ({ ...event, time: 0 }));
+    const events = selectAudition(getState());
     dispatch(playInTurn([{ source: SOURCE, events }]));
   };
 }
