@@ -1,5 +1,7 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { collection, getDocs, setLogLevel } from 'firebase/firestore';
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { setLogLevel } from 'firebase/firestore';
 import { afterAll, beforeEach } from 'vitest';
 import config from '../../firebase.json';
 
@@ -16,11 +18,10 @@ setLogLevel('silent');
 beforeEach(() => environment.clearFirestore());
 afterAll(() => environment.cleanup());
 
+const database = getFirestore(initializeApp({ projectId }));
+
+/** The client SDK reads through a listener, and the emulator can fail a write that lands as one closes. */
 export async function storedRecords() {
-  let records;
-  await environment.withSecurityRulesDisabled(async server => {
-    const { docs } = await getDocs(collection(server.firestore(), 'diagnostics'));
-    records = docs.map(record => record.data());
-  });
-  return records;
+  const { docs } = await database.collection('diagnostics').get();
+  return docs.map(record => record.data());
 }
