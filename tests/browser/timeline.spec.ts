@@ -143,3 +143,48 @@ test('with Reduce Motion the playhead moves and the waveform holds still', async
   await expect.poll(async () => (await page.getByTestId('playhead').boundingBox()).x).toBeGreaterThan(20);
   expect(await page.getByTestId('waveform').innerHTML()).toBe(atRest);
 });
+
+/** The left, right and top on screen of all that is drawn in each paint, on whichever canvas. */
+async function extents(app) {
+  await app.axis();
+  return app.timeline.evaluate(timeline => {
+    const found = {};
+    for (const path of timeline.querySelectorAll('g > path:not([d="M0 0"])')) {
+      const { left, right, top } = path.getBoundingClientRect();
+      const paint = path.parentNode.cloneNode().outerHTML;
+      const [leftmost, rightmost, highest] = found[paint] ?? [left, right, top];
+      found[paint] = [Math.min(left, leftmost), Math.max(right, rightmost), Math.min(top, highest)];
+    }
+    return found;
+  });
+}
+
+const ROW_OF_TAPS = Array.from({ length: 10 }, (_, i) => tap(0.2 + i * 0.02, { sharpness: 1 }));
+
+for (const [gesture, from, prepare] of [
+  ['a move', 0.05, () => {}],
+  ['a resize', 0.13, app => app.tapAt(0.05)],
+  ['a move of a large group', 0.05, app => app.press('Select', 'Select all')],
+]) {
+  test(`what shows during ${gesture} is what its release keeps`, async ({ app }) => {
+    await app.edit([bar(0, 0.1, { sharpness: 0 }), ...ROW_OF_TAPS]);
+    await prepare(app);
+    const before = await extents(app);
+    const [start, end] = [await app.at(from), await app.at(from + 0.7)];
+    await app.hand.down(start);
+    await app.hand.slide(start, end, 12);
+    const held = await extents(app);
+    await app.hand.up();
+    await expect(app.button('Undo')).toBeEnabled();
+    const kept = await extents(app);
+
+    const furthest = other =>
+      Math.max(
+        ...Object.keys(other).flatMap(paint => other[paint].map((at, i) => Math.abs(at - kept[paint][i]))),
+      );
+    expect(Object.keys(held).sort()).toEqual(Object.keys(kept).sort());
+    // A column of the waveform is 3 points wide.
+    expect(furthest(held)).toBeLessThan(3.5);
+    expect(kept).not.toEqual(before);
+  });
+}

@@ -5,7 +5,7 @@ import type { Design, EventDraft } from '../../../src/utils/pattern/types';
 import awkwardName from '../../../tests/fixtures/awkward/awkward-name.json';
 import fade from '../../../tests/fixtures/awkward/taps-in-and-after-fade.json';
 import { sampleEvents } from '../../samplePatterns';
-import { fullOfPoints, piledEnvelopes } from './patterns';
+import { fullOfPoints, piledEnvelopes } from '../../heavyPatterns';
 
 const SET: Design[] = [
   { name: 'Empty', events: [] },

@@ -1,28 +1,29 @@
 import { memo, type ReactNode } from 'react';
-import { useDerivedValue } from 'react-native-reanimated';
-import { eventPaths } from '../../utils/timeline/eventPaths';
+import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import type { HapticEvent } from '../../utils/pattern/types';
+import { eventPaths, selectionPaths } from '../../utils/timeline/eventPaths';
 import { units, type Frame } from '../../utils/timeline/frame';
 import { useTheme } from '../theme/ThemeProvider';
-import type { Camera } from './camera';
 import { LivePath } from './LivePath';
-import type { Scratch } from './scratch';
+import type { Sight } from './sight';
 
 interface Props {
-  scratch: Scratch;
-  camera: Camera;
+  events: SharedValue<HapticEvent[]>;
+  sight: Sight;
   frame: Frame;
+  isCrowded: DerivedValue<boolean>;
 }
 
 export const EventLayer = memo(function EventLayer({
-  scratch: { shown },
-  camera: { picture, pictureWidth },
+  events,
+  sight: { picture, pictureWidth },
   frame,
+  isCrowded,
 }: Props): ReactNode {
   const theme = useTheme();
-  const paths = useDerivedValue(() => {
-    const { events, selection } = shown.get();
-    return eventPaths(events, selection, picture.get(), { ...frame, width: pictureWidth });
-  });
+  const paths = useDerivedValue(() =>
+    eventPaths(events.get(), picture.get(), { ...frame, width: pictureWidth }, isCrowded.get()),
+  );
   return (
     <>
       <LivePath paths={paths} part="boxes" fill={theme.secondary} fillOpacity={0.13} />
@@ -38,17 +39,27 @@ export const EventLayer = memo(function EventLayer({
           strokeWidth={units(1)}
         />
       ))}
-      <LivePath paths={paths} part="selection" stroke={theme.text} strokeWidth={units(1.5)} />
       {theme.tints.map((color, tint) => (
         <LivePath key={tint} paths={paths} part="ticks" tint={tint} fill={color} />
       ))}
-      <LivePath
-        paths={paths}
-        part="handle"
-        stroke={theme.text}
-        strokeWidth={units(8)}
-        strokeLinecap="round"
-      />
+    </>
+  );
+});
+
+export const SelectionLayer = memo(function SelectionLayer({
+  events,
+  sight: { picture, pictureWidth },
+  frame,
+  isCrowded,
+}: Props): ReactNode {
+  const color = useTheme().text;
+  const paths = useDerivedValue(() =>
+    selectionPaths(events.get(), picture.get(), { ...frame, width: pictureWidth }, isCrowded.get()),
+  );
+  return (
+    <>
+      <LivePath paths={paths} part="outlines" stroke={color} strokeWidth={units(1.5)} />
+      <LivePath paths={paths} part="handle" stroke={color} strokeWidth={units(8)} strokeLinecap="round" />
     </>
   );
 });

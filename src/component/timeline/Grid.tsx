@@ -1,7 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
 import type { Tempo } from '../../utils/pattern/types';
 import { backdropPath, type Backdrop } from '../../utils/timeline/backdropPath';
 import { units, type Frame } from '../../utils/timeline/frame';
@@ -11,10 +10,10 @@ import { layout } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Camera } from './camera';
 import { LivePath } from './LivePath';
-import { Picture } from './Picture';
+import { PathCanvas } from './PathCanvas';
 import { RulerLabels } from './RulerLabels';
 
-interface Props {
+export interface GridProps {
   camera: Camera;
   frame: Frame;
   /** What lies after this time is shaded, as it does not play. */
@@ -23,14 +22,17 @@ interface Props {
   backdrop?: Backdrop;
 }
 
-/**
- * The ruler, its lines and a sound's outline. Its children are paths in `units`, drawn in the same
- * picture, as a phone paints a whole bitmap for each.
- */
-export function Grid({ camera, frame, end, tempo, backdrop, children }: PropsWithChildren<Props>): ReactNode {
+/** The ruler, its lines and a sound's outline. Its children are more paths on the same canvas. */
+export function Grid({
+  camera,
+  frame,
+  end,
+  tempo,
+  backdrop,
+  children,
+}: PropsWithChildren<GridProps>): ReactNode {
   const theme = useTheme();
   const { picture, pictureWidth: width } = camera;
-  const height = frame.height - frame.rulerTop;
   const steps = useMemo(() => rulerSteps(tempo), [tempo]);
   const paths = useDerivedValue(() => {
     const view = picture.get();
@@ -48,28 +50,21 @@ export function Grid({ camera, frame, end, tempo, backdrop, children }: PropsWit
   });
   return (
     <View style={[layout.overlay, { top: frame.rulerTop, backgroundColor: theme.card }]}>
-      <Picture camera={camera}>
-        <Svg
-          width={width}
-          height={height}
-          viewBox={`0 ${units(frame.rulerTop)} ${units(width)} ${units(height)}`}
-          aria-hidden
-        >
-          <LivePath paths={paths} part="minor" stroke={theme.raised} strokeWidth={units(1)} />
-          <LivePath paths={paths} part="major" stroke={theme.line} strokeWidth={units(1)} />
-          {backdrop && (
-            <LivePath
-              paths={paths}
-              part="sound"
-              fill={theme.secondary}
-              fillOpacity={0.25}
-              testID="sound-outline"
-            />
-          )}
-          <LivePath paths={paths} part="beyond" fill={theme.background} fillOpacity={0.7} />
-          {children}
-        </Svg>
-      </Picture>
+      <PathCanvas sight={camera} frame={frame}>
+        <LivePath paths={paths} part="minor" stroke={theme.raised} strokeWidth={units(1)} />
+        <LivePath paths={paths} part="major" stroke={theme.line} strokeWidth={units(1)} />
+        {backdrop && (
+          <LivePath
+            paths={paths}
+            part="sound"
+            fill={theme.secondary}
+            fillOpacity={0.25}
+            testID="sound-outline"
+          />
+        )}
+        <LivePath paths={paths} part="beyond" fill={theme.background} fillOpacity={0.7} />
+        {children}
+      </PathCanvas>
       <RulerLabels camera={camera} frame={frame} steps={steps} tempo={tempo} />
     </View>
   );

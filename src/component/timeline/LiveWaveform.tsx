@@ -1,67 +1,65 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue, useReducedMotion, type SharedValue } from 'react-native-reanimated';
-import { sampleWaveform } from '../../utils/pattern/sampling';
+import { joinParts, samplePart } from '../../utils/pattern/waveform';
 import type { Frame } from '../../utils/timeline/frame';
 import { timeAt } from '../../utils/timeline/viewport';
-import { AMPLITUDE, waveformPaths } from '../../utils/timeline/waveformPaths';
+import { AMPLITUDE, COLUMN_WIDTH, columnsOf, waveformPaths } from '../../utils/timeline/waveformPaths';
 import { layout } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
 import { WaveformCanvas } from '../waveform/WaveformCanvas';
-import type { Camera } from './camera';
 import { LivePath } from './LivePath';
 import { Picture } from './Picture';
 import type { Scratch } from './scratch';
+import type { Sight } from './sight';
 
 interface Props {
   scratch: Scratch;
-  camera: Camera;
+  sight: Sight;
+  liftedSight: Sight;
   frame: Frame;
   playhead: SharedValue<number>;
   isPlaying: SharedValue<boolean>;
 }
 
-const COLUMN_WIDTH = 3;
+/** A larger group is sampled once, and moves by whole columns until it is dropped. */
+const MOST_RESAMPLED = 8;
 
 /** The waveform over the timeline, on the same time axis. It swells under the moving playhead. */
 export const LiveWaveform = memo(function LiveWaveform({
-  scratch: { shown },
-  camera,
+  scratch: { resting, lifted, shift },
+  sight,
+  liftedSight: { picture: liftedPicture },
   frame,
   playhead,
   isPlaying,
 }: Props): ReactNode {
   const { tints } = useTheme();
   const isStill = useReducedMotion();
-  const { picture, pictureWidth } = camera;
+  const { picture, pictureWidth } = sight;
   const columns = pictureWidth / COLUMN_WIDTH;
 
-  const sampled = useDerivedValue(() => {
-    const step = COLUMN_WIDTH / picture.get().scale;
-    const left = timeAt(0, picture.get()) / step;
-    // Columns keep their place in time from one picture to the next, or they would shimmer.
-    const first = Math.floor(left);
-    const samples = sampleWaveform(shown.get().events, {
-      start: first * step,
-      step,
-      count: Math.ceil(columns) + 1,
-    });
-    return { samples, step, first, offset: first - left };
-  });
+  const restingPart = useDerivedValue(() =>
+    samplePart(resting.get(), columnsOf(picture.get(), pictureWidth)),
+  );
+  const liftedStart = useDerivedValue(() =>
+    lifted.get().length > MOST_RESAMPLED
+      ? columnsOf(liftedPicture.get(), pictureWidth).start
+      : restingPart.get().grid.start - shift.get(),
+  );
+  const liftedPart = useDerivedValue(() =>
+    samplePart(lifted.get(), { ...columnsOf(liftedPicture.get(), pictureWidth), start: liftedStart.get() }),
+  );
+  const samples = useDerivedValue(() => joinParts(restingPart.get(), liftedPart.get(), shift.get()));
   const paths = useDerivedValue(() => {
-    const { samples, step, first, offset } = sampled.get();
-    return {
-      columns: waveformPaths(
-        samples,
-        offset,
-        isPlaying.get() && !isStill ? playhead.get() / step - first : null,
-      ),
-    };
+    const { start, step } = restingPart.get().grid;
+    const pulse = isPlaying.get() && !isStill ? (playhead.get() - start) / step : null;
+    return { columns: waveformPaths(samples.get(), (start - timeAt(0, picture.get())) / step, pulse) };
   });
 
   return (
     <View style={layout.overlay} testID="waveform">
-      <Picture camera={camera}>
+      <Picture sight={sight}>
         <WaveformCanvas columns={columns} reach={AMPLITUDE * 1.25} height={frame.rulerTop}>
           {tints.map((color, tint) => (
             <LivePath key={tint} paths={paths} part="columns" tint={tint} stroke={color} />

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { placement } from '../../utils/timeline/picture';
-import type { Camera } from './camera';
+import type { Sight } from './sight';
 
-/** Holds what was drawn for the camera's picture, and slides and stretches it to the present view. */
+/** Holds what was drawn for a sight's picture, and slides and stretches it to the present view. */
 export function Picture({
-  camera: { start, scale, picture, pictureWidth },
+  sight: { start, scale, picture, pictureWidth },
   children,
-}: PropsWithChildren<{ camera: Camera }>): ReactNode {
+}: PropsWithChildren<{ sight: Sight }>): ReactNode {
   const placed = useAnimatedStyle(() => {
     const { left, stretch } = placement(picture.get(), { start: start.get(), scale: scale.get() });
     // Whole points keep it sharp at rest.

@@ -18,12 +18,10 @@ import { repeatsPress } from '../ui/lastPress';
 import type { Size } from '../ui/useSize';
 import { usePlayhead } from '../waveform/usePlayhead';
 import { useCamera } from './camera';
-import { EventLayer } from './EventLayer';
-import { Grid } from './Grid';
-import { LiveWaveform } from './LiveWaveform';
+import { Drawing } from './Drawing';
 import { Playhead } from './Playhead';
 import type { Scratch } from './scratch';
-import { SelectionBox, type Corners } from './SelectionBox';
+import type { Corners } from './SelectionBox';
 import { useFraming, type Framing } from './useFraming';
 import { useTimelineDrag } from './useTimelineDrag';
 import { useTouch } from './useTouch';
@@ -121,23 +119,17 @@ export function Timeline({
         style={{ width, height, overflow: 'hidden' }}
         {...wheelProps(camera)}
       >
-        <LiveWaveform
+        <Drawing
           scratch={scratch}
-          camera={camera}
-          frame={frame}
-          playhead={playhead}
-          isPlaying={isPlaying}
-        />
-        <Grid
           camera={camera}
           frame={frame}
           tempo={tempo}
           backdrop={backdrop}
           end={tempo?.loopBars ? Math.min(loopEnd, MAX_SECONDS) : MAX_SECONDS}
-        >
-          <EventLayer scratch={scratch} camera={camera} frame={frame} />
-          {isSelecting && <SelectionBox corners={corners} />}
-        </Grid>
+          playhead={playhead}
+          isPlaying={isPlaying}
+          corners={corners}
+        />
         <Playhead camera={camera} frame={frame} time={playhead} />
       </View>
     </GestureDetector>

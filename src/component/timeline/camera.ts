@@ -4,21 +4,16 @@ import {
   useDerivedValue,
   useSharedValue,
   withDecay,
-  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { OVERSCAN, pictureFor, stillServes } from '../../utils/timeline/picture';
 import { lastStart, pin, scaleToFit, xOf, type Axis, type Viewport } from '../../utils/timeline/viewport';
+import type { Sight } from './sight';
 
 /** A time axis that scrolls and zooms. Its functions are worklets. */
-export interface Camera {
+export interface Camera extends Sight {
   axis: Axis;
-  start: SharedValue<number>;
-  scale: SharedValue<number>;
   isPinching: SharedValue<boolean>;
-  /** The wider view that paths are drawn for. It follows only when it must. */
-  picture: DerivedValue<Viewport>;
-  pictureWidth: number;
   view(): Viewport;
   /** Shows `time` at `x`, at this scale. */
   show(time: number, x: number, scale: number): void;

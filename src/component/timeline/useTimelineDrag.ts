@@ -2,6 +2,7 @@ import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Adjustment } from '../../utils/editing/adjust';
+import { selectedEvents } from '../../utils/editing/edits';
 import { MAX_SECONDS } from '../../utils/pattern/limits';
 import { clamp, snapTo } from '../../utils/pattern/precision';
 import { beginDrag, dragAdjustment, edgeSpeed, type Drag } from '../../utils/timeline/drag';
@@ -42,7 +43,7 @@ export function useTimelineDrag({
   onSeek,
 }: Options): PanGesture {
   const { view, show, fling, picture } = camera;
-  const { stored, shown, preview, revert } = scratch;
+  const { stored, marked, preview, revert } = scratch;
   const current = useSharedValue<Drag | null>(null);
   const finger = useSharedValue<Point>({ x: 0, y: 0 });
 
@@ -70,7 +71,7 @@ export function useTimelineDrag({
         y: point.y,
       });
       corners.set([inPicture(anchor), inPicture(finger.get())]);
-      shown.set({ events, selection: Array.from(new Set([...selection, ...boxed])) });
+      marked.set(selectedEvents({ events, selection: selection.concat(boxed) }));
     } else preview(drag.ids, dragAdjustment(drag, offset(), grid));
   }
 
@@ -117,7 +118,11 @@ export function useTimelineDrag({
       if (drag?.kind === 'seek') scheduleOnRN(onSeek, sought());
       else if (!drag || canceled || touch.get().isPinch) revert();
       else if (drag.kind === 'scroll') fling(velocityX);
-      else if (drag.kind === 'box') scheduleOnRN(onSelect, shown.get().selection);
+      else if (drag.kind === 'box')
+        scheduleOnRN(
+          onSelect,
+          marked.get().map(event => event.id),
+        );
       else scheduleOnRN(onAdjust, drag.ids, dragAdjustment(drag, offset(), grid));
     },
   });

@@ -2,7 +2,6 @@ import { stretchCurve } from '../pattern/curve';
 import { fitEnvelope } from '../pattern/envelope';
 import { MAX_SECONDS, MIN_DURATION } from '../pattern/limits';
 import { clamp, round3 } from '../pattern/precision';
-import { orderEvents } from '../pattern/repair';
 import type { HapticEvent } from '../pattern/types';
 
 /** New values for an event; `shift` moves it by that many seconds. */
@@ -21,15 +20,4 @@ export function adjustEvent(event: HapticEvent, adjustment: Adjustment): HapticE
   if (factor !== 1 && next.intensityCurve) next.intensityCurve = stretchCurve(next.intensityCurve, factor);
   if (factor !== 1 && next.sharpnessCurve) next.sharpnessCurve = stretchCurve(next.sharpnessCurve, factor);
   return next;
-}
-
-/** The pattern as it would be, for drawing during a gesture. */
-export function previewAdjustment(
-  events: readonly HapticEvent[],
-  ids: readonly string[],
-  adjustment: Adjustment,
-): HapticEvent[] {
-  'worklet';
-  const chosen = new Set(ids);
-  return orderEvents(events.map(event => (chosen.has(event.id) ? adjustEvent(event, adjustment) : event)));
 }

@@ -21,6 +21,7 @@ function refusePastLimits(events: readonly EventDraft[]): void {
 }
 
 export function selectedEvents({ events, selection }: Arrangement): HapticEvent[] {
+  'worklet';
   const ids = new Set(selection);
   return events.filter(event => ids.has(event.id));
 }

@@ -47,7 +47,6 @@ export function repairEvent(draft: EventDraft, id: string): HapticEvent {
 }
 
 export function orderEvents(events: readonly HapticEvent[]): HapticEvent[] {
-  'worklet';
   return [...events].sort((a, b) => a.time - b.time);
 }
 

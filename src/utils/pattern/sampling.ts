@@ -1,11 +1,10 @@
-import { indexAfter, valueAt } from './curve';
-import { TRANSIENT_SECONDS } from './limits';
+import { indexAfter } from './curve';
 import { clamp } from './precision';
 import { intensityPoints, sharpnessPoints } from './shape';
 import type { CurvePoint, HapticEvent } from './types';
 
 /** Sample `i` is at `start + i * step` seconds. */
-interface SampleGrid {
+export interface SampleGrid {
   start: number;
   step: number;
   count: number;
@@ -18,7 +17,7 @@ export interface Samples {
   sharpness: Float32Array;
 }
 
-function firstSampleFrom(time: number, grid: SampleGrid): number {
+export function firstSampleFrom(time: number, grid: SampleGrid): number {
   'worklet';
   return clamp(Math.ceil((time - grid.start) / grid.step - 1e-6), 0, grid.count);
 }
@@ -33,21 +32,24 @@ function trace(
   to: number,
 ): void {
   'worklet';
+  const { step } = grid;
   const offset = grid.start - origin;
-  for (let i = from; i < to;) {
-    const next = clamp(indexAfter(points, offset + i * grid.step + 1e-9), 1, points.length - 1);
+  const last = points.length - 1;
+  let i = from;
+  for (let next = clamp(indexAfter(points, offset + from * step + 1e-9), 1, last); i < to; next++) {
     const a = points[next - 1];
     const b = points[next];
     const slope = (b.value - a.value) / (b.time - a.time);
-    const rise = slope * grid.step;
-    const end = clamp(firstSampleFrom(origin + b.time, grid), i + 1, to);
-    for (let value = a.value + slope * (offset + i * grid.step - a.time); i < end; i++, value += rise)
+    const rise = slope * step;
+    const turn = (b.time - offset) / step - 1e-6;
+    const end = next < last && turn < to ? turn : to;
+    for (let value = a.value + slope * (offset + i * step - a.time); i < end; i++, value += rise)
       out[i] = value;
   }
 }
 
 /** Uncapped sums, with sharpness still multiplied by intensity. Each event visits only its own samples. */
-function sumContinuous(events: readonly HapticEvent[], grid: SampleGrid): Samples {
+export function sumContinuous(events: readonly HapticEvent[], grid: SampleGrid): Samples {
   'worklet';
   const intensity = new Float32Array(grid.count);
   const sharpness = new Float32Array(grid.count);
@@ -74,7 +76,8 @@ function sumContinuous(events: readonly HapticEvent[], grid: SampleGrid): Sample
   return { intensity, sharpness };
 }
 
-function settle(sums: Samples): Samples {
+/** Turns sums into samples, in place. */
+export function settle(sums: Samples): Samples {
   'worklet';
   const { intensity, sharpness } = sums;
   for (let i = 0; i < intensity.length; i++) {
@@ -90,57 +93,4 @@ function settle(sums: Samples): Samples {
 /** The continuous events alone, exactly at each sample's time. */
 export function sampleContinuous(events: readonly HapticEvent[], grid: SampleGrid): Samples {
   return settle(sumContinuous(events, grid));
-}
-
-function briefLevel(event: HapticEvent, time: number): number {
-  'worklet';
-  const progress = (time - event.time) / (event.duration || TRANSIENT_SECONDS);
-  if (progress > 0.999) return 0;
-  if (event.type === 'transient') return event.intensity * (1 - 0.8 * progress);
-  const points = intensityPoints(event);
-  return event.intensity * (points ? valueAt(points, event.duration / 2) : 1);
-}
-
-/**
- * The waveform as it is drawn: sample `i` is the column from its time to the next. A transient is a
- * falling 30 ms spike, and an event narrower than a column still shows in it.
- */
-export function sampleWaveform(events: readonly HapticEvent[], grid: SampleGrid): Samples {
-  'worklet';
-  const centres = { ...grid, start: grid.start + grid.step / 2 };
-  const sums = sumContinuous(
-    events.filter(event => event.duration >= grid.step),
-    centres,
-  );
-  // Brief events in one column seldom coincide in time, so only those that do are summed.
-  const peak = new Float32Array(grid.count);
-  const peakSharpness = new Float32Array(grid.count);
-  let sounding: HapticEvent[] = [];
-  for (const event of events) {
-    if (event.duration >= grid.step) continue;
-    const end = event.time + (event.duration || TRANSIENT_SECONDS);
-    const first = Math.max(0, Math.floor((event.time - grid.start) / grid.step + 1e-6));
-    const last = Math.min(grid.count, Math.max(first + 1, firstSampleFrom(end, centres)));
-    if (end <= grid.start) continue;
-    sounding = [...sounding.filter(other => briefLevel(other, event.time) > 0), event];
-    for (let i = first; i < last; i++) {
-      const time = Math.max(event.time, grid.start + i * grid.step);
-      let level = 0;
-      let weighted = 0;
-      // Newest first, and only up to the cap, which bounds the work for a pile of events.
-      for (let k = sounding.length - 1; k >= 0 && level < 1; k--) {
-        const own = briefLevel(sounding[k], time);
-        level += own;
-        weighted += own * sounding[k].sharpness;
-      }
-      if (level <= peak[i]) continue;
-      peak[i] = level;
-      peakSharpness[i] = weighted;
-    }
-  }
-  for (let i = 0; i < grid.count; i++) {
-    sums.intensity[i] += peak[i];
-    sums.sharpness[i] += peakSharpness[i];
-  }
-  return settle(sums);
 }

@@ -1,15 +1,19 @@
-import { sliceCurve } from './curve';
 import { envelopePoints } from './envelope';
 import type { CurvePoint, HapticEvent } from './types';
 
 // An envelope and a drawn curve both become control points here. The waveform, the sound, the plans
 // and every exporter read these, so that they cannot disagree about an event's shape.
 
+/** A curve lies inside its event, and holds its end values out to the event's ends. */
 function spanning(curve: CurvePoint[] | undefined, event: HapticEvent): CurvePoint[] | null {
   'worklet';
   if (!curve || event.type === 'transient') return null;
-  const spans = curve[0].time === 0 && curve[curve.length - 1].time === event.duration;
-  return spans ? curve : sliceCurve(curve, 0, event.duration);
+  const first = curve[0];
+  const last = curve[curve.length - 1];
+  const fromStart = first.time > 0 ? [{ time: 0, value: first.value }].concat(curve) : curve;
+  return last.time < event.duration
+    ? fromStart.concat({ time: event.duration, value: last.value })
+    : fromStart;
 }
 
 /** What multiplies the event's intensity, from 0 to its duration. Null if it is flat. */

@@ -1,7 +1,8 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { playLength } from './measure';
-import { sampleWaveform, type Samples } from './sampling';
+import type { Samples } from './sampling';
 import type { HapticEvent } from './types';
+import { sampleWaveform } from './waveform';
 
 const COLUMNS = 78;
 

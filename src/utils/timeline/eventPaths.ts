@@ -12,9 +12,10 @@ interface EventPaths {
   bars: string[];
   /** The faint full-height box behind a shaped bar. */
   boxes: string;
-  selection: string;
-  handle: string;
 }
+
+/** An event's edges, in `units`. */
+type Bounds = Record<'left' | 'right' | 'top' | 'floor', number>;
 
 // Heads are drawn from the top of the stem. They turn from a circle into a diamond, so that
 // colour is never the only cue.
@@ -26,48 +27,77 @@ const RING = 'm-44 0a44 44 0 0 1 88 0a44 44 0 0 1 -88 0';
 /** With less width than this for each event, heads and outlines would only hide one another. */
 const DETAIL_ROOM = 6;
 
+function visibleEvents(events: readonly HapticEvent[], view: Viewport, width: number): HapticEvent[] {
+  'worklet';
+  const [from, to] = [timeAt(-REACH, view), timeAt(width + REACH, view)];
+  return events.filter(event => event.time <= to && event.time + event.duration >= from);
+}
+
+export function areCrowded(events: readonly HapticEvent[], view: Viewport, width: number): boolean {
+  'worklet';
+  return visibleEvents(events, view, width).length * DETAIL_ROOM > width;
+}
+
+function boundsOf(event: HapticEvent, view: Viewport, frame: Frame): Bounds {
+  'worklet';
+  const x = xOf(event.time, view);
+  return {
+    left: units(x),
+    right: units(x + event.duration * view.scale),
+    top: units(yOf(event.intensity, frame)),
+    floor: units(frame.floor),
+  };
+}
+
+function boxPath({ left, right, top, floor }: Bounds): string {
+  'worklet';
+  return `M${left} ${floor}V${top}H${right}V${floor}z`;
+}
+
 export function eventPaths(
   events: readonly HapticEvent[],
-  selection: readonly string[],
   view: Viewport,
   frame: Frame,
+  isCrowded: boolean,
 ): EventPaths {
   'worklet';
-  const paths = { ticks: pathPerTint(), bars: pathPerTint(), boxes: '', selection: '', handle: '' };
-  const [from, to] = [timeAt(-REACH, view), timeAt(frame.width + REACH, view)];
-  const visible = events.filter(event => event.time <= to && event.time + event.duration >= from);
-  const isCrowded = visible.length * DETAIL_ROOM > frame.width;
-  const marksLightly = isCrowded && selection.length > 1;
-  const chosen = new Set(selection);
-  const floor = units(frame.floor);
-
-  for (const event of visible) {
-    const x = xOf(event.time, view);
-    const left = units(x);
-    const right = units(x + event.duration * view.scale);
-    const y = yOf(event.intensity, frame);
-    const top = units(y);
+  const paths = { ticks: pathPerTint(), bars: pathPerTint(), boxes: '' };
+  for (const event of visibleEvents(events, view, frame.width)) {
+    const bounds = boundsOf(event, view, frame);
     const tint = tintOf(
       event.sharpness + (event.sharpnessCurve ? valueAt(event.sharpnessCurve, event.duration / 2) : 0),
     );
-    let outline: string;
-
     if (event.type === 'transient') {
+      const { left, top, floor } = bounds;
       const head = event.sharpness < 1 / 3 ? ROUND_HEAD : event.sharpness < 2 / 3 ? SOFT_HEAD : SHARP_HEAD;
       // In a crowd, a tick is a bar of no width, which leaves only its outline.
       if (isCrowded) paths.bars[tint] += `M${left} ${top}V${floor}`;
       else paths.ticks[tint] += `M${left} ${top}h6V${floor}h-12V${top}z${head}`;
-      outline = `M${left} ${top}${RING}`;
     } else {
       const points = intensityPoints(event);
-      outline = `M${left} ${floor}V${top}H${right}V${floor}z`;
-      paths.bars[tint] += points ? curveArea(points, event.time, frame.floor - y, view, frame) : outline;
-      if (points && !isCrowded) paths.boxes += outline;
+      const height = frame.floor - yOf(event.intensity, frame);
+      paths.bars[tint] += points ? curveArea(points, event.time, height, view, frame) : boxPath(bounds);
+      if (points && !isCrowded) paths.boxes += boxPath(bounds);
     }
+  }
+  return paths;
+}
 
-    if (!chosen.has(event.id)) continue;
-    paths.selection += marksLightly ? `M${left - 6} ${top}H${right + 6}` : outline;
-    if (selection.length === 1 && event.type === 'continuous') {
+/** The outlines of the selected events, and the resize handle of a lone bar. */
+export function selectionPaths(
+  selected: readonly HapticEvent[],
+  view: Viewport,
+  frame: Frame,
+  isCrowded: boolean,
+): { outlines: string; handle: string } {
+  'worklet';
+  const paths = { outlines: '', handle: '' };
+  for (const event of visibleEvents(selected, view, frame.width)) {
+    const bounds = boundsOf(event, view, frame);
+    const { left, right, top } = bounds;
+    if (isCrowded && selected.length > 1) paths.outlines += `M${left - 6} ${top}H${right + 6}`;
+    else paths.outlines += event.type === 'transient' ? `M${left} ${top}${RING}` : boxPath(bounds);
+    if (selected.length === 1 && event.type === 'continuous') {
       paths.handle = `M${right + units(HANDLE_OFFSET)} ${units(handleY(event.intensity, frame) - 14)}v${units(28)}`;
     }
   }

@@ -1,11 +1,26 @@
-import type { Samples } from '../pattern/sampling';
+import type { SampleGrid, Samples } from '../pattern/sampling';
 import { pathPerTint, tintOf } from './tints';
+import { timeAt, type Viewport } from './viewport';
 
 /** A waveform is drawn this many units a column, and this far above and below 0. */
 export const COLUMN = 10;
 export const AMPLITUDE = 100;
 
+/** Points a column, over the timeline. */
+export const COLUMN_WIDTH = 3;
+
 const PULSE_COLUMNS = 7;
+
+/** The columns of a view. They keep their place in time from one view to the next, or they would shimmer. */
+export function columnsOf(view: Viewport, width: number): SampleGrid {
+  'worklet';
+  const step = COLUMN_WIDTH / view.scale;
+  return {
+    start: Math.floor(timeAt(0, view) / step) * step,
+    step,
+    count: Math.ceil(width / COLUMN_WIDTH) + 1,
+  };
+}
 
 /** Vertical strokes, a path per tint. Columns near `pulse` swell. */
 export function waveformPaths(

@@ -1,7 +1,7 @@
 // `npm run check:native` compiles and runs the export. These tests read it, and so need no compiler.
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fullOfPoints, piledEnvelopes } from '../../../dev/native/swift/patterns';
+import { fullOfPoints, piledEnvelopes } from '../../../dev/heavyPatterns';
 import { swiftFormat } from '../../../src/utils/formats/swift';
 import { makeEvents } from '../../../src/utils/pattern/repair';
 import awkwardName from '../../fixtures/awkward/awkward-name.json';

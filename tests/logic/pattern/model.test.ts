@@ -4,9 +4,9 @@ import { simplifyCurve, valueAt } from '../../../src/utils/pattern/curve';
 import { loopLength } from '../../../src/utils/pattern/measure';
 import { cleanName, withSuffix } from '../../../src/utils/pattern/names';
 import { makeEvents } from '../../../src/utils/pattern/repair';
-import { sampleWaveform } from '../../../src/utils/pattern/sampling';
 import { repairTempo } from '../../../src/utils/pattern/tempo';
 import { nextVariantName, variantsOf } from '../../../src/utils/pattern/variants';
+import { joinParts, samplePart, sampleWaveform } from '../../../src/utils/pattern/waveform';
 import { anyEvents } from '../support/arbitraries';
 import { taps } from '../support/openEditor';
 
@@ -68,4 +68,31 @@ test('variants take the next free number, and the latest are compared', () => {
     'Tap 4',
     'Tap 10',
   ]);
+});
+
+test('bars that are sampled apart and shifted join into the waveform of the moved pattern', () => {
+  const grid = { start: 0.0003, step: 0.01, count: 400 };
+  const wider = { ...grid, start: grid.start - 1, count: 600 };
+  fc.assert(
+    fc.property(anyEvents(), fc.integer({ min: -100, max: 100 }), (events, columnsMoved) => {
+      const bars = events.filter(event => event.duration > 0);
+      const [resting, lifted] = [0, 1].map(side => bars.filter((_, i) => i % 2 === side));
+      const shift = columnsMoved * grid.step;
+      const joined = joinParts(samplePart(resting, grid), samplePart(lifted, wider), shift);
+      const whole = sampleWaveform(
+        [...resting, ...lifted.map(bar => ({ ...bar, time: bar.time + shift }))],
+        grid,
+      );
+      const weighted = ({ intensity, sharpness }, i) => intensity[i] * (1 + sharpness[i]);
+      const misses = whole.intensity.map((_, i) => Math.abs(weighted(joined, i) - weighted(whole, i)));
+      expect(Math.max(...misses)).toBeLessThan(1e-4);
+    }),
+  );
+});
+
+test('a dragged tap adds to one that it lands on, but not to one that only shares its column', () => {
+  const grid = { start: 0, step: 0.25, count: 1 };
+  const tapAt = (time, intensity) => samplePart(makeEvents([{ type: 'transient', time, intensity }]), grid);
+  const joinedAt = time => joinParts(tapAt(0.1, 0.25), tapAt(time, 0.5), 0).intensity[0];
+  expect([joinedAt(0.1), joinedAt(0.2)]).toEqual([0.75, 0.5]);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fullOfPoints, piledEnvelopes } from '../../../dev/native/swift/patterns';
+import { fullOfPoints, piledEnvelopes } from '../../../dev/heavyPatterns';
 import { makeEvents } from '../../../src/utils/pattern/repair';
 import { sampleContinuous } from '../../../src/utils/pattern/sampling';
 import { sliceEvents } from '../../../src/utils/pattern/slice';

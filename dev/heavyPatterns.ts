@@ -1,7 +1,7 @@
-import { MAX_EVENTS, MAX_POINTS } from '../../../src/utils/pattern/limits';
-import { makeEvents } from '../../../src/utils/pattern/repair';
-import type { CurvePoint, HapticEvent } from '../../../src/utils/pattern/types';
-import { seededRandom } from '../../random';
+import { MAX_EVENTS, MAX_POINTS } from '../src/utils/pattern/limits';
+import { makeEvents } from '../src/utils/pattern/repair';
+import type { CurvePoint, HapticEvent } from '../src/utils/pattern/types';
+import { seededRandom } from './random';
 
 /** Faint bars with envelopes, all sounding at 1 s. */
 export function piledEnvelopes(count: number, seed: number): HapticEvent[] {
