@@ -71,20 +71,23 @@ export function tidyCurve(points: readonly CurvePoint[], duration: number, min: 
 export function simplifyCurve(points: readonly CurvePoint[], tolerance: number): CurvePoint[] {
   if (points.length < 3) return [...points];
   const kept = [points[0]];
-  let anchor = points[0];
+  let { time: anchorTime, value: anchorValue } = points[0];
   // The slopes from the anchor that pass close enough to every point skipped so far.
   let lowest = -Infinity;
   let highest = Infinity;
-  for (let i = 1; i < points.length - 1; i++) {
-    const point = points[i];
+  for (let i = 1, last = points.length - 1; i < last; i++) {
+    const { time, value } = points[i];
     const next = points[i + 1];
-    const span = point.time - anchor.time;
-    lowest = Math.max(lowest, (point.value - tolerance - anchor.value) / span);
-    highest = Math.min(highest, (point.value + tolerance - anchor.value) / span);
-    const slope = (next.value - anchor.value) / (next.time - anchor.time);
+    const span = time - anchorTime;
+    const low = (value - tolerance - anchorValue) / span;
+    const high = (value + tolerance - anchorValue) / span;
+    if (low > lowest) lowest = low;
+    if (high < highest) highest = high;
+    const slope = (next.value - anchorValue) / (next.time - anchorTime);
     if (span > 0 && slope >= lowest && slope <= highest) continue;
-    kept.push(point);
-    anchor = point;
+    kept.push(points[i]);
+    anchorTime = time;
+    anchorValue = value;
     lowest = -Infinity;
     highest = Infinity;
   }

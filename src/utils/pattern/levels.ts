@@ -15,24 +15,37 @@ export function mapValues(
   return points.map(({ time, value }) => ({ time, value: convert(value, time) }));
 }
 
+/** Adds the milliseconds on both sides of where `base` plus a line passes `edge`, if it does. */
+function addCrossing(
+  points: CurvePoint[],
+  base: number,
+  from: CurvePoint,
+  to: CurvePoint,
+  edge: number,
+): void {
+  const slope = (to.value - from.value) / (to.time - from.time);
+  const crossing = from.time + (edge - base - from.value) / slope;
+  if (!(crossing > from.time && crossing < to.time)) return;
+  const crossingMs = round3(crossing * 1000);
+  for (let ms = Math.floor(crossingMs); ms < crossingMs + 1; ms++) {
+    const time = ms / 1000;
+    if (time > points[points.length - 1].time && time < to.time)
+      points.push({ time, value: clamp(base + (from.value + slope * (time - from.time)), 0, 1) });
+  }
+}
+
 /** The sharpness that is felt when a curve adds to `base`: the clamped sum, exact at every millisecond. */
 export function feltSharpness(base: number, shifts: readonly CurvePoint[]): CurvePoint[] {
-  const points = [shifts[0]];
-  for (let i = 1; i < shifts.length; i++) {
-    const from = shifts[i - 1];
-    const to = shifts[i];
-    const slope = (to.value - from.value) / (to.time - from.time);
-    for (const edge of slope > 0 ? [0, 1] : [1, 0]) {
-      const crossing = from.time + (edge - base - from.value) / slope;
-      if (!(crossing > from.time && crossing < to.time)) continue;
-      for (const toWhole of [Math.floor, Math.ceil]) {
-        const time = toWhole(round3(crossing * 1000)) / 1000;
-        if (time > points[points.length - 1].time && time < to.time) {
-          points.push({ time, value: from.value + slope * (time - from.time) });
-        }
-      }
+  const points: CurvePoint[] = [];
+  for (let i = 0, before = base + shifts[0].value; i < shifts.length; i++) {
+    const sum = base + shifts[i].value;
+    if (before < 0 !== sum < 0 || before > 1 !== sum > 1) {
+      const firstEdge = sum > before ? 0 : 1;
+      addCrossing(points, base, shifts[i - 1], shifts[i], firstEdge);
+      addCrossing(points, base, shifts[i - 1], shifts[i], 1 - firstEdge);
     }
-    points.push(to);
+    points.push({ time: shifts[i].time, value: sum < 0 ? 0 : sum > 1 ? 1 : sum });
+    before = sum;
   }
-  return mapValues(points, shift => clamp(base + shift, 0, 1));
+  return points;
 }

@@ -14,37 +14,46 @@ interface Reading {
   sharpness: number;
 }
 
-/** Reads a stretch as far as `lastMs`, closely enough for straight lines to follow it. */
-function read(readings: Reading[], stretch: Stretch, lastMs: number): void {
-  const at = (ms: number): Reading => {
-    const t = ms - stretch.fromMs;
-    const level = stretch.level + stretch.levelSlope * t;
-    const product = stretch.product + (stretch.productSlope + stretch.productBend * t) * t;
-    return { ms, intensity: level < 1 ? level : 1, sharpness: level > 1e-5 ? product / level : 0 };
-  };
-  const follow = (a: Reading, b: Reading): void => {
-    const middle = at((a.ms + b.ms) >> 1);
+function readingAt(stretch: Stretch, ms: number): Reading {
+  const t = ms - stretch.fromMs;
+  const level = stretch.level + stretch.levelSlope * t;
+  const product = stretch.product + (stretch.productSlope + stretch.productBend * t) * t;
+  return { ms, intensity: level < 1 ? level : 1, sharpness: level > 1e-5 ? product / level : 0 };
+}
+
+/** Adds readings after `a`, as far as `b`, close enough for straight lines to follow the stretch. */
+function follow(readings: Reading[], stretch: Stretch, a: Reading, b: Reading): void {
+  if (b.ms - a.ms > 1) {
+    const middle = readingAt(stretch, (a.ms + b.ms) >> 1);
     const part = (middle.ms - a.ms) / (b.ms - a.ms);
     const miss =
       Math.abs(a.intensity + (b.intensity - a.intensity) * part - middle.intensity) +
       Math.abs(a.sharpness + (b.sharpness - a.sharpness) * part - middle.sharpness);
     if (miss > BEND_TOLERANCE) {
-      follow(a, middle);
-      follow(middle, b);
-    } else readings.push(b);
-  };
-  const first = at(stretch.fromMs);
-  readings.push(first);
-  if (lastMs > first.ms) follow(first, at(lastMs));
+      follow(readings, stretch, a, middle);
+      return follow(readings, stretch, middle, b);
+    }
+  }
+  readings.push(b);
+}
+
+function readSum(events: readonly HapticEvent[]): Reading[] {
+  const readings: Reading[] = [];
+  sumBars(events).forEach((stretch, i, all) => {
+    const first = readingAt(stretch, stretch.fromMs);
+    // The millisecond before the next stretch is left for the step that may come there.
+    const lastMs = stretch.toMs - (i + 1 < all.length ? 1 : 0);
+    readings.push(first);
+    if (lastMs > first.ms) follow(readings, stretch, first, readingAt(stretch, lastMs));
+  });
+  return readings;
 }
 
 /** Ordered, overlapping events as one: their capped sum, with sharpness weighted by intensity. */
 export function mixEvents(events: readonly HapticEvent[]): HapticEvent {
   if (events.length === 1) return events[0];
   const { id, time } = events[0];
-  const readings: Reading[] = [];
-  // The millisecond before the next stretch is left for the step that may come there.
-  sumBars(events).forEach((stretch, i, all) => read(readings, stretch, stretch.toMs - (all[i + 1] ? 1 : 0)));
+  const readings = readSum(events);
   const curveOf = (name: 'intensity' | 'sharpness'): CurvePoint[] =>
     simplifyCurve(
       readings.map(reading => ({ time: (reading.ms - readings[0].ms) / 1000, value: reading[name] })),
