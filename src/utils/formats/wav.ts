@@ -13,7 +13,9 @@ export const wavFormat: ExportFormat = {
   write({ events }) {
     const { samples, sampleRate } = renderSound(events, playLength(events));
     const file = new WaveFile();
-    file.fromScratch(1, sampleRate, '16', toPcm16(samples));
+    file.fromScratch(1, sampleRate, '16', []);
+    // The library would pack each sample by itself, though every phone holds them in a WAV's byte order.
+    file.data = { ...file.data, samples: new Uint8Array(toPcm16(samples).buffer) };
     return file.toBuffer();
   },
   rendition: ({ events }) => ({ events, losses: [] }),
