@@ -1,14 +1,17 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { mixSounds } from '../../utils/audio/sound';
 import { renderSound } from '../../utils/audio/synthesis';
 import { loopLength, playLength } from '../../utils/pattern/measure';
 import { round3 } from '../../utils/pattern/precision';
+import type { HapticEvent } from '../../utils/pattern/types';
 import { positionAt } from '../../utils/playback/transport';
+import type { Sound } from '../../utils/services/audio';
 import { selectEvents, selectTempo } from '../editor/selectors';
 import { settingsChanged } from '../settings/slice';
 import { selectAudibleSound } from '../sound/slice';
 import type { AppThunk, RootState } from '../types';
 import { selectTransport } from './slice';
-import { perform, stopPlayback } from './thunks';
+import { perform, rehearse, stopPlayback, type Performance } from './thunks';
 
 export const EDITOR = 'editor';
 
@@ -19,22 +22,47 @@ export function selectPassLength(state: RootState): number {
   return Math.max(soundLength, loop ? loopLength({ events, tempo }) : playLength(events));
 }
 
-/** Plays the open pattern from the playhead, or from `position`. Past the end, it starts over. */
-export function playEditor(position?: number): AppThunk {
-  return (dispatch, getState, { engine }) => {
-    const state = getState();
-    const { pattern, playhead } = state.editor;
-    if (!pattern || pattern.events.length === 0) return dispatch(stopPlayback());
-    const { events } = pattern;
-    const { loop } = state.playback;
-    const kept = selectAudibleSound(state);
-    const length = selectPassLength(state);
-    const start = round3(position ?? playhead);
+/** The last sound is kept, since a long one takes several frames to render. */
+const soundFor = lruMemoize((events: HapticEvent[], length: number, isHeard: boolean, kept?: Sound) => {
+  const sounds = kept ? [kept] : [];
+  if (isHeard) sounds.push(renderSound(events, length));
+  return sounds.length > 0 ? mixSounds(sounds, length) : null;
+});
 
-    const sounds = kept ? [kept.sound] : [];
-    if (state.settings.listen || !engine.isSupported()) sounds.push(renderSound(events, length));
-    const sound = sounds.length > 0 ? mixSounds(sounds, length) : null;
-    void dispatch(perform({ source: EDITOR, events, from: start < length ? start : 0, length, loop, sound }));
+/** What Play would play from the playhead, or from `position`. Past the end, it starts over. */
+function editorPerformance(position?: number): AppThunk<Performance | null> {
+  return (_dispatch, getState, { engine }) => {
+    const state = getState();
+    const events = selectEvents(state);
+    if (events.length === 0) return null;
+    const length = selectPassLength(state);
+    const start = round3(position ?? state.editor.playhead);
+    const isHeard = state.settings.listen || !engine.isSupported();
+    const sound = soundFor(events, length, isHeard, selectAudibleSound(state)?.sound);
+    return {
+      source: EDITOR,
+      events,
+      from: start < length ? start : 0,
+      length,
+      loop: state.playback.loop,
+      sound,
+    };
+  };
+}
+
+export function playEditor(position?: number): AppThunk {
+  return dispatch => {
+    const performance = dispatch(editorPerformance(position));
+    if (performance) void dispatch(perform(performance));
+    else dispatch(stopPlayback());
+  };
+}
+
+/** Makes the sound and the plan that the next Play will need. */
+export function rehearseEditor(): AppThunk {
+  return dispatch => {
+    const performance = dispatch(editorPerformance());
+    if (performance) dispatch(rehearse(performance));
   };
 }
 

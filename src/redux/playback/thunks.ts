@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { renderSound } from '../../utils/audio/synthesis';
 import { playLength } from '../../utils/pattern/measure';
 import type { HapticEvent } from '../../utils/pattern/types';
@@ -13,13 +15,23 @@ import { playbackStarted, playbackStopped, type Cue, type Playback } from './sli
 const NOTICEABLE_MS = 16;
 const TURN_GAP_SECONDS = 0.45;
 
-interface Performance extends Cue {
+export interface Performance extends Cue {
   from: number;
   length: number;
   loop: boolean;
   /** Heard alongside, or alone where nothing can be felt. */
   sound: Sound | null;
   next?: Cue[];
+}
+
+/** The last plan is kept, since a dense pattern takes several frames to plan. */
+const planFor = lruMemoize(planPlayback, { equalityCheck: shallowEqual });
+
+/** Makes the plan now, so that `perform` finds it ready. */
+export function rehearse({ events, from, length, loop }: Performance): AppThunk {
+  return (_dispatch, _getState, { engine }) => {
+    if (engine.isSupported()) planFor(events, { from, length, loop }, engine.capabilities());
+  };
 }
 
 export function stopPlayback(): AppThunk {
@@ -48,7 +60,7 @@ export function perform({ source, events, sound, next = [], ...span }: Performan
         await audio.play(sound, span);
       } else audio.stop();
       if (isCurrent() && playback.isFelt)
-        await engine.play(planPlayback(events, span, engine.capabilities()), span.loop);
+        await engine.play(planFor(events, span, engine.capabilities()), span.loop);
     } catch {
       if (!isCurrent()) return;
       dispatch(stopPlayback());

@@ -1,12 +1,13 @@
 import { expect, test, vi } from 'vitest';
-import { playheadMoved } from '../../../src/redux/editor/slice';
-import { applyAndFeel, changeTempo } from '../../../src/redux/editor/thunks';
+import { playheadMoved, undone } from '../../../src/redux/editor/slice';
+import { applyAndFeel, applyEdit, changeTempo } from '../../../src/redux/editor/thunks';
 import { playEditor } from '../../../src/redux/playback/editorPlayback';
 import { loopToggled } from '../../../src/redux/playback/slice';
 import { giveFeedback, stopPlayback } from '../../../src/redux/playback/thunks';
 import { createRecorder } from '../../../src/redux/recording/recorder';
 import { playAlong } from '../../../src/redux/recording/thunks';
 import { settingsChanged } from '../../../src/redux/settings/slice';
+import { soundSeconds } from '../../../src/utils/audio/sound';
 import { addEvent } from '../../../src/utils/editing/edits';
 import { openEditor, taps } from '../support/openEditor';
 import { settle } from '../support/testServices';
@@ -21,6 +22,22 @@ test('an edit in a loop carries on from where the loop was', async () => {
   dispatch(applyAndFeel(addEvent('transient', 0.5)));
   const [, { plan }, ...more] = plays();
   expect([timesOf(plan.first), timesOf(plan.later), more]).toEqual([[0.1, 0.57], [0, 0.5, 0.97], []]);
+});
+
+test('Play never plays a plan or a sound that was made before the last change', async () => {
+  const { dispatch, clock, plays, audio } = await openEditor(taps(0, 0.5));
+  const sounded = vi.spyOn(audio, 'play');
+  dispatch(settingsChanged({ listen: true }));
+  const playAfter = async change => {
+    dispatch(stopPlayback());
+    await clock.advance(500);
+    for (const action of [change, playEditor()]) dispatch(action);
+    await settle();
+    return [timesOf(plays().at(-1).plan.first), soundSeconds(sounded.mock.lastCall[0])];
+  };
+  expect(await playAfter(applyEdit(addEvent('transient', 1)))).toEqual([[0, 0.5, 1], 1.03]);
+  expect(await playAfter(playheadMoved(0.25))).toEqual([[0.25, 0.75], 1.03]);
+  expect(await playAfter(undone())).toEqual([[0.25], 0.53]);
 });
 
 test('one tap loops every 100 ms, and a playhead past the end starts over', async () => {
