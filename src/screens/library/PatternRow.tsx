@@ -42,32 +42,30 @@ export const PatternRow = memo(function PatternRow({ summary, isPicked, onPress 
     </View>
   );
   return (
-    <View style={layout.banner}>
-      <SwipeRow id={id} actions={actions}>
-        <PatternCard
-          name={name}
-          detail={`${folderName} · ${sizeLabel(summary.length, summary.eventCount)}`}
-          corner={editedLabel(summary.updatedAt, Date.now())}
-          control={
-            isPicking ? tick : <IconButton {...button} kind="filled" disabled={summary.eventCount === 0} />
-          }
-          role={isPicking ? 'checkbox' : 'button'}
-          aria-checked={isPicked}
-          onPress={() => onPress(id)}
-          onLongPress={isPicking ? undefined : () => sheets.show(<Menu title={name} items={actions} />)}
-          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions
-              .filter(action => action.label === nativeEvent.actionName)
-              .forEach(action => choose(action, sheets))
-          }
-        >
-          <View>
-            <Waveform samples={samples} height={CARD_SHAPE_HEIGHT} />
-            {transport && <Sweep transport={transport} seconds={outlineSeconds(transport.length)} />}
-          </View>
-        </PatternCard>
-      </SwipeRow>
-    </View>
+    <SwipeRow id={id} actions={actions}>
+      <PatternCard
+        name={name}
+        detail={`${folderName} · ${sizeLabel(summary.length, summary.eventCount)}`}
+        corner={editedLabel(summary.updatedAt, Date.now())}
+        control={
+          isPicking ? tick : <IconButton {...button} kind="filled" disabled={summary.eventCount === 0} />
+        }
+        role={isPicking ? 'checkbox' : 'button'}
+        aria-checked={isPicked}
+        onPress={() => onPress(id)}
+        onLongPress={isPicking ? undefined : () => sheets.show(<Menu title={name} items={actions} />)}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions
+            .filter(action => action.label === nativeEvent.actionName)
+            .forEach(action => choose(action, sheets))
+        }
+      >
+        <View>
+          <Waveform samples={samples} height={CARD_SHAPE_HEIGHT} />
+          {transport && <Sweep transport={transport} seconds={outlineSeconds(transport.length)} />}
+        </View>
+      </PatternCard>
+    </SwipeRow>
   );
 });
