@@ -40,7 +40,7 @@ export const ENGINE_SCENARIOS: Record<string, Scenario> = {
   },
   'loops from the playhead, then from 0, until it is stopped': {
     steps: 'loop fromPlayhead, wait 2, stop, wait 5',
-    players: ['1 at 0.01', '2 at 0.61', '2 at 1.61 until 2'],
+    players: ['1 at 0', '2 at 0.6', '2 at 1.6 until 2'],
     notes: ['0 started 1'],
   },
   'withdraws a pass that was scheduled before the stop': {

@@ -25,8 +25,11 @@ export const SWIFT_PLAYER = `    /// Starts the engine ahead of time, so that th
     }
 
     @MainActor static func stop() {
-        for player in activePlayers { try? player.stop(atTime: CHHapticTimeImmediate) }
-        for player in activePlayers { try? player.cancel() }
+        for player in activePlayers {
+            player.isMuted = true  // Also silences one that is just about to start.
+            try? player.stop(atTime: CHHapticTimeImmediate)
+            try? player.cancel()
+        }
         activePlayers = []
     }
 
