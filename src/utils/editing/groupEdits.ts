@@ -108,7 +108,10 @@ export const reverse: Edit = withGroup((_group, { start, end }) =>
     ...event,
     time: start + end - eventEnd(event),
     envelope: { ...event.envelope, enabled: false },
-    intensityCurve: mirrored(intensityPoints(event), event.duration),
+    intensityCurve: mirrored(
+      event.envelope.enabled ? intensityPoints(event) : event.intensityCurve,
+      event.duration,
+    ),
     sharpnessCurve: mirrored(event.sharpnessCurve, event.duration),
   })),
 );

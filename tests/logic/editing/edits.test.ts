@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fullOfPoints } from '../../../dev/heavyPatterns';
 import { undone } from '../../../src/redux/editor/slice';
 import { applyEdit, changeTempo, selectAll } from '../../../src/redux/editor/thunks';
 import { addEvent, adjust } from '../../../src/utils/editing/edits';
@@ -47,6 +48,13 @@ test('curves stretch and reverse with their event', async () => {
   expect(await curveAfter(adjust(['1'], { duration: 0.8 }))).toEqual(curve([0, 0], [0.2, 1], [0.8, 0.5]));
   expect(await curveAfter(stretch(0.5))).toEqual(curve([0, 0], [0.05, 1], [0.2, 0.5]));
   expect(await curveAfter(reverse)).toEqual(curve([0, 0.5], [0.3, 1], [0.4, 0]));
+});
+
+test('a pattern with all the points that it may hold reverses, and reverses back', () => {
+  const events = fullOfPoints(0.1, 1);
+  const once = reverse({ events, selection: events.map(event => event.id) });
+  expect(once.events[0].id).toBe('256');
+  expect(reverse(once).events).toEqual(events);
 });
 
 test('scaling multiplies levels, up to 1', async () => {
