@@ -4,7 +4,7 @@ import { selectVisibleSummaries } from '../library/selectors';
 import { noticeShown } from '../messages/slice';
 import { stopPlayback } from '../playback/thunks';
 import { openPattern, saveNow } from '../saving/thunks';
-import { keepSound } from '../sound/keeping';
+import { copySound } from '../sound/keeping';
 import type { AppThunk } from '../types';
 import { selectEvents, selectSelectedEvents } from './selectors';
 import { selected } from './slice';
@@ -24,7 +24,7 @@ export function openNewVariant(): AppThunk<Promise<void>> {
     dispatch(stopPlayback());
     await dispatch(saveNow());
     const [id] = await dispatch(addPatterns([{ ...pattern, name }], pattern.folderId));
-    if (state.sound.kept) await dispatch(keepSound(id, state.sound.kept.sound));
+    await dispatch(copySound(pattern.id, id));
     await dispatch(openPattern(id));
     dispatch(selected(places.map(place => selectEvents(getState())[place].id)));
     dispatch(noticeShown(`Now editing “${name}”`));

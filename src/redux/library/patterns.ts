@@ -4,6 +4,7 @@ import { firstVersion } from '../../utils/sync/versions';
 import { editorClosed } from '../editor/slice';
 import { editDropped } from '../saving/slice';
 import { saveWorkingCopy, workingCopy } from '../saving/workingCopy';
+import { copySound } from '../sound/keeping';
 import type { AppThunk } from '../types';
 
 /** The pattern as the user last left it, saved or not. */
@@ -32,6 +33,7 @@ export function duplicatePattern(id: string): AppThunk<Promise<string>> {
     const pattern = await dispatch(readPattern(id));
     const copy = { ...pattern, name: withSuffix(pattern.name, ' copy') };
     const [copyId] = await dispatch(addPatterns([copy], pattern.folderId));
+    await dispatch(copySound(id, copyId));
     return copyId;
   };
 }

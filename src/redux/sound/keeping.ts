@@ -3,22 +3,33 @@ import { soundOutline } from '../../utils/audio/outline';
 import { soundSeconds } from '../../utils/audio/sound';
 import { runJob } from '../../utils/job';
 import type { Sound } from '../../utils/services/audio';
-import { editorOpened } from '../editor/slice';
+import { editorOpened, editorRebased } from '../editor/slice';
 import { problemShown } from '../messages/slice';
 import type { AppThunk, Runtime } from '../types';
 import { soundLoaded } from './slice';
 
 const OUTLINE_COLUMNS_PER_SECOND = 200;
 
-/** Keeps a pattern's sound on this device. It is never synced or backed up: the user has the file. */
-export function keepSound(patternId: string, sound: Sound): AppThunk<Promise<void>> {
+function storeSound(patternId: string, read: () => Promise<string | null>): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { soundStorage }) => {
     try {
-      await soundStorage.setMany({ [patternId]: (await runJob(encodeSound(sound))) ?? '' });
+      const text = await read();
+      if (text) await soundStorage.setMany({ [patternId]: text });
     } catch {
       dispatch(problemShown("The pattern is saved, but its sound couldn't be kept with it."));
     }
   };
+}
+
+/** Keeps a pattern's sound on this device. It is never synced or backed up: the user has the file. */
+export function keepSound(patternId: string, sound: Sound): AppThunk<Promise<void>> {
+  return storeSound(patternId, () => runJob(encodeSound(sound)));
+}
+
+/** Gives a copy of a pattern the original's sound, if that has one. */
+export function copySound(fromId: string, toId: string): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { soundStorage }) =>
+    dispatch(storeSound(toId, async () => (await soundStorage.getMany([fromId]))[fromId]));
 }
 
 export function startKeepingSounds({
@@ -36,6 +47,14 @@ export function startKeepingSounds({
       const seconds = soundSeconds(sound);
       const levels = Array.from(soundOutline(sound, Math.ceil(seconds * OUTLINE_COLUMNS_PER_SECOND)));
       dispatch(soundLoaded({ sound, backdrop: { levels, seconds } }));
+    },
+  });
+  // The Editor follows its version into a conflict copy.
+  listen({
+    actionCreator: editorRebased,
+    effect({ payload: { id } }, { getOriginalState }) {
+      const oldId = getOriginalState().editor.pattern?.id;
+      if (id && oldId && id !== oldId) return dispatch(copySound(oldId, id));
     },
   });
 
