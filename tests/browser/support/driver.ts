@@ -101,6 +101,30 @@ export async function drive(page) {
       await app.press('Back');
       return JSON.parse(json);
     },
+    async deleteElsewhere(name) {
+      const namesThere = async () => {
+        await thrum.secondDevice.sync();
+        return (await thrum.secondDevice.rows()).map(row => row.name);
+      };
+      await expect.poll(() => page.evaluate(namesThere)).toContain(name);
+      await page.evaluate(doomed => thrum.secondDevice.delete(doomed).then(thrum.secondDevice.sync), name);
+      await expect(app.text('Not saved')).toBeVisible();
+    },
+    /** Adds an event, and makes the Editor's header throw this error as it shows the new length. */
+    async crashEditor(message) {
+      const spot = await app.at(0.75);
+      await page.evaluate(text => {
+        const { toFixed } = Number.prototype;
+        window.mend = () => (Number.prototype.toFixed = toFixed);
+        Number.prototype.toFixed = function (digits) {
+          if (Number(this) === 0.75) throw new Error(text);
+          return toFixed.call(this, digits);
+        };
+      }, message);
+      await hand.tap(spot);
+      await expect(app.text('Your work is saved.')).toBeVisible();
+      await page.evaluate(() => void window.mend());
+    },
     plays: () => page.evaluate(() => thrum.engine.calls.filter(call => call.method === 'play')),
 
     /** A point at these fractions of an element's width and height. */

@@ -58,6 +58,34 @@ async function tourEditor(app, look) {
   await app.press('Back', 'Back');
 }
 
+/** What shows when things go wrong, or take long. */
+async function tourFailures(app, look) {
+  const { page } = app;
+  await app.launch('?haptics=unsupported&storage=full');
+  await app.rows().first().tap();
+  await app.press('Add at playhead');
+  await expect(app.text("aren't saved yet")).toBeVisible();
+  await look('editor-failed');
+  await page.goto('/?storage=unreadable');
+  await expect(app.button('Try again')).toBeVisible();
+  await look('library-failed');
+
+  await app.launch();
+  await app.create('Knock');
+  await app.deleteElsewhere('Knock');
+  await look('deleted-elsewhere');
+  await app.press('Keep');
+  await app.crashEditor('Broken');
+  await look('recovery');
+  await app.press('Back to your patterns');
+
+  await expect(app.row('Knock')).toBeVisible();
+  await page.evaluate(() => void (thrum.storage.setMany = () => new Promise(() => {})));
+  await app.import({ ...patternFile('Slow', SHOWPIECE), name: `${LONG_NAME}.json` });
+  await expect(app.role('heading', 'Importing')).toBeVisible();
+  await look('importing');
+}
+
 /** Visits every screen and sheet, empty, full and failed, with the longest names. */
 export async function tour(app, look) {
   const { page } = app;
@@ -120,13 +148,5 @@ export async function tour(app, look) {
   await look('settings');
   await app.press("Can't feel it?");
   await look('help');
-
-  await app.launch('?haptics=unsupported&storage=full');
-  await app.rows().first().tap();
-  await app.press('Add at playhead');
-  await expect(app.text("aren't saved yet")).toBeVisible();
-  await look('editor-failed');
-  await page.goto('/?storage=unreadable');
-  await expect(app.button('Try again')).toBeVisible();
-  await look('library-failed');
+  await tourFailures(app, look);
 }
