@@ -56,7 +56,11 @@ test('folders filter, rename, and leave their patterns behind when deleted', asy
   await app.choose('Doors');
   await expect.poll(app.rowNames).toEqual(['Knock']);
 
-  await app.press('Settings', 'Rename Doors');
+  await app.press('Settings', 'New folder');
+  await app.enter('Name', ' doors');
+  await expect(app.text('Another folder has this name.')).toBeVisible();
+  await app.enter('Name', 'Windows');
+  await app.press('Rename Doors');
   await app.enter('Name', 'Gates');
   await app.press('Delete Gates', 'Delete', 'Back');
   await expect(app.row('Knock')).toContainText('No folder');

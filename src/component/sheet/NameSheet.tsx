@@ -9,7 +9,8 @@ import { useSheets, useTypedTextGuard } from './sheets';
 interface Props {
   title: string;
   action: string;
-  limit: number;
+  /** What is wrong with the text, where the rules are not those of a pattern's name. */
+  check?(text: string): string | null;
   initial?: string;
   placeholder?: string;
   /** Null means that it failed, and keeps the sheet and its text. */
@@ -21,7 +22,7 @@ interface Props {
 export function NameSheet({
   title,
   action,
-  limit,
+  check = nameProblem,
   initial = '',
   placeholder,
   onSubmit,
@@ -30,12 +31,12 @@ export function NameSheet({
   const { close } = useSheets();
   const [text, setText] = useState(initial);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const problem = nameProblem(text, limit);
+  const problem = check(text);
   useTypedTextGuard(text.trim() !== '' && text !== initial);
 
   const [isBusy, submit] = useBusy(async () => {
     setWasSubmitted(true);
-    if (!problem && (await onSubmit(cleanName(text, limit))) !== null) close();
+    if (!problem && (await onSubmit(cleanName(text))) !== null) close();
   });
 
   return (
@@ -53,7 +54,7 @@ export function NameSheet({
         autoFocus
         selectTextOnFocus={text === initial && initial !== ''}
       />
-      {children?.(problem ? undefined : cleanName(text, limit))}
+      {children?.(problem ? undefined : cleanName(text))}
     </SheetPage>
   );
 }

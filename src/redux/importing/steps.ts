@@ -3,6 +3,7 @@ import { BACKUP_HEAD_BYTES, isBackup } from '../../utils/backup/file';
 import { importFile, refuseIfTooLarge } from '../../utils/formats/importFile';
 import type { Imported } from '../../utils/formats/types';
 import { runJob, type Job, type JobWatcher } from '../../utils/job';
+import { freeFolderName } from '../../utils/pattern/names';
 import type { Design } from '../../utils/pattern/types';
 import { Refusal } from '../../utils/refusal';
 import type { Sound } from '../../utils/services/audio';
@@ -23,10 +24,11 @@ function addToLibrary(
   { designs, folderName }: Omit<Imported, 'notes'>,
   folderId: string | null,
 ): AppThunk<Promise<string[]>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const { folders } = getState().library;
     let newFolderId: string | null = null;
     try {
-      newFolderId = folderName && (await dispatch(createFolder(folderName)));
+      newFolderId = folderName && (await dispatch(createFolder(freeFolderName(folderName, folders))));
       return await dispatch(addPatterns(designs, newFolderId ?? folderId));
     } catch {
       if (newFolderId) dispatch(deleteFolder(newFolderId)).catch(() => {});

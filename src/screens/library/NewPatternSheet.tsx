@@ -12,8 +12,7 @@ import { pickAndImport } from '../../redux/importing/thunks';
 import { createFolder } from '../../redux/library/folders';
 import { addPatterns } from '../../redux/library/patterns';
 import { attempt } from '../../redux/messages/attempt';
-import { MAX_FOLDER_NAME, MAX_NAME } from '../../utils/pattern/limits';
-import { nameProblem } from '../../utils/pattern/names';
+import { folderNameProblem } from '../../utils/pattern/names';
 import { useAppNavigation } from '../routes';
 import { useOpenPattern } from '../shared/useOpenPattern';
 
@@ -31,7 +30,7 @@ export function NewPatternSheet({ initialFolderId }: { initialFolderId: string |
 
   /** Makes the folder if it is a new one, and goes on with its id. Null if either step fails. */
   async function inFolder(next: (folderId: string | null) => unknown): Promise<unknown> {
-    const problem = choice === NEW_FOLDER ? nameProblem(folderName, MAX_FOLDER_NAME) : null;
+    const problem = choice === NEW_FOLDER ? folderNameProblem(folderName, folders) : null;
     setFolderProblem(problem);
     if (problem) return null;
     return dispatch(
@@ -65,7 +64,7 @@ export function NewPatternSheet({ initialFolderId }: { initialFolderId: string |
     <NameSheet
       title="New pattern"
       action="Create"
-      limit={MAX_NAME}
+
       placeholder="Payment success"
       onSubmit={create}
     >

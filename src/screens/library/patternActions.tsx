@@ -4,7 +4,6 @@ import { NameSheet } from '../../component/sheet/NameSheet';
 import { deletePattern, duplicatePattern, renamePattern } from '../../redux/library/patterns';
 import { attempt } from '../../redux/messages/attempt';
 import type { AppDispatch, AppThunk } from '../../redux/types';
-import { MAX_NAME } from '../../utils/pattern/limits';
 import type { Summary } from '../../utils/storage/summary';
 import { MoveSheet } from './MoveSheet';
 
@@ -20,7 +19,7 @@ export function patternActions({ id, name, folderId }: Summary, dispatch: AppDis
         <NameSheet
           title="Rename pattern"
           action="Rename"
-          limit={MAX_NAME}
+
           initial={name}
           onSubmit={next => run('rename', renamePattern(id, next))}
         />

@@ -10,7 +10,7 @@ import { Text } from '../../component/ui/Text';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { deleteFolder, renameFolder } from '../../redux/library/folders';
 import { attempt } from '../../redux/messages/attempt';
-import { MAX_FOLDER_NAME } from '../../utils/pattern/limits';
+import { folderNameProblem } from '../../utils/pattern/names';
 import type { Folder } from '../../utils/pattern/types';
 import { NewFolderSheet } from '../shared/NewFolderSheet';
 import { Section } from './Section';
@@ -18,11 +18,12 @@ import { Section } from './Section';
 function FolderRow({ id, name }: Folder): ReactNode {
   const dispatch = useAppDispatch();
   const sheets = useSheets();
+  const others = useAppSelector(state => state.library.folders).filter(folder => folder.id !== id);
   const rename = (
     <NameSheet
       title="Rename folder"
       action="Rename"
-      limit={MAX_FOLDER_NAME}
+      check={text => folderNameProblem(text, others)}
       initial={name}
       onSubmit={next => dispatch(attempt(renameFolder(id, next), "Couldn't rename the folder. Try again."))}
     />

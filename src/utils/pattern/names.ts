@@ -1,5 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { MAX_NAME } from './limits';
+import { MAX_FOLDER_NAME, MAX_NAME } from './limits';
+import type { Folder } from './types';
 
 const lengthOf = (text: string): number => Array.from(text).length;
 
@@ -37,4 +38,23 @@ export function nameProblem(text: string, limit: number = MAX_NAME): string | nu
   const length = lengthOf(oneLine(text));
   if (length === 0) return 'Enter a name.';
   return length > limit ? `Use ${limit} characters or fewer. This has ${length}.` : null;
+}
+
+function isTaken(name: string, folders: readonly Folder[]): boolean {
+  const fold = (text: string): string => oneLine(text).normalize().toLowerCase();
+  return folders.some(folder => fold(folder.name) === fold(name));
+}
+
+/** A folder is shown by its name alone, so unlike a pattern it needs one of its own. */
+export function folderNameProblem(text: string, others: readonly Folder[]): string | null {
+  return isTaken(text, others) ? 'Another folder has this name.' : nameProblem(text, MAX_FOLDER_NAME);
+}
+
+/** The name, numbered if a folder has it already. */
+export function freeFolderName(text: string, folders: readonly Folder[]): string {
+  const stem = cleanName(text, MAX_FOLDER_NAME);
+  let name = stem;
+  for (let number = 2; isTaken(name, folders); number++)
+    name = withSuffix(stem, ` ${number}`, MAX_FOLDER_NAME);
+  return name;
 }

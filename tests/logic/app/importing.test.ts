@@ -43,6 +43,17 @@ test('a file that cannot be saved is reported as not added', async () => {
   expect(importing.results).toMatchObject([{ ids: [], refusal: expect.stringContaining("Couldn't save") }]);
 });
 
+test('a long file that is imported twice gets two folders that can be told apart', async () => {
+  const Pattern = [0, 40].map(Time => ({ Event: { EventType: 'HapticTransient', Time } }));
+  const read = async () => strToU8(JSON.stringify({ Pattern }));
+  const { library } = await imported(
+    testServices(),
+    arrival('Song.ahap', { read }),
+    arrival('song.ahap', { read }),
+  );
+  expect(library.folders.map(folder => folder.name)).toEqual(['Song', 'song 2']);
+});
+
 test('a cancelled import adds nothing more, and says so', async () => {
   const store = createStore(testServices());
   store.dispatch(filesArrived([arrival('a'), arrival('b')]));

@@ -7,7 +7,7 @@ import { openNewVariant } from '../../../redux/editor/variants';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectVisibleSummaries } from '../../../redux/library/selectors';
 import { attempt } from '../../../redux/messages/attempt';
-import { MAX_COMPARED, MAX_NAME } from '../../../utils/pattern/limits';
+import { MAX_COMPARED } from '../../../utils/pattern/limits';
 import { variantsOf } from '../../../utils/pattern/variants';
 import { useAppNavigation } from '../../routes';
 import { EventListSheet } from './EventListSheet';
@@ -20,7 +20,7 @@ export function RenameOpenPattern(): ReactNode {
     <NameSheet
       title="Rename pattern"
       action="Rename"
-      limit={MAX_NAME}
+
       initial={name}
       onSubmit={async next => dispatch(renamed(next))}
     />
