@@ -58,11 +58,7 @@ export function followStored(library: Library): AppThunk<Promise<void>> {
 
     const lostConflict = !descends(summary, open);
     const stored = await library.read(lostConflict ? copyIdOf(open) : open.id);
-    if (!stored || getState().editor.pattern !== open) return;
-    if (stored.deletedAt) {
-      dispatch(noticeShown('This pattern was deleted on another device. Edit it to keep it.'));
-      return;
-    }
+    if (!stored || stored.deletedAt || getState().editor.pattern !== open) return;
 
     const { events, tempo, ...fields } = stored;
     const sameScore = scoreKey(stored) === scoreKey(open);

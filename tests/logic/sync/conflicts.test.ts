@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { selectIsDeleted } from '../../../src/redux/editor/selectors';
 import { cloudPeer } from '../../../dev/cloudPeer';
 import { cloudServer } from '../../../dev/cloudServer';
 import { createFolder, deleteFolder, renameFolder } from '../../../src/redux/library/folders';
@@ -100,7 +101,7 @@ test('a pattern deleted elsewhere stays open, and an edit keeps it', async () =>
   await a.dispatch(openPattern(id));
   await b.dispatch(deletePattern(id));
   await expectOnAll([a, b], []);
-  expect(a.message()).toContain('deleted on another device');
+  expect(selectIsDeleted(a.getState())).toBe(true);
   a.tapAt(1);
   await expectOnAll([a, b], ['Tap: 0 1']);
 });
