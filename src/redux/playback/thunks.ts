@@ -52,15 +52,21 @@ export function perform({ source, events, sound, next = [], ...span }: Performan
       transport: { ...span, startedAt: pressedAt },
     };
     const isCurrent = (): boolean => getState().playback.current === playback;
-    dispatch(playbackStarted(playback));
-    try {
+    async function start(): Promise<void> {
       if (sound) {
         // Sound is the slower to start, so the haptics wait for it.
         engine.stop();
         await audio.play(sound, span);
+        if (!isCurrent()) return;
       } else audio.stop();
-      if (isCurrent() && playback.isFelt)
-        await engine.play(planFor(events, span, engine.capabilities()), span.loop);
+      if (playback.isFelt) await engine.play(planFor(events, span, engine.capabilities()), span.loop);
+    }
+
+    // Begun before the screen hears of it, or it would wait for a render.
+    const starting = start();
+    dispatch(playbackStarted(playback));
+    try {
+      await starting;
     } catch {
       if (!isCurrent()) return;
       dispatch(stopPlayback());

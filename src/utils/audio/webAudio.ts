@@ -15,6 +15,7 @@ interface GraphNode {
 }
 
 interface Context {
+  state: string;
   currentTime: number;
   destination: unknown;
   resume(): Promise<void>;
@@ -62,10 +63,17 @@ export function webAudioService(platform: WebAudio): Audio {
   let fadeOut: (() => void) | undefined;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let turn = 0;
+  // A context says that it is running until its suspension has gone through.
+  let isResting = false;
 
   function restAfter(seconds: number): void {
-    const rest = (): void => contexts.forEach(context => context.suspend().catch(() => {}));
-    idleTimer = setTimeout(rest, (seconds + IDLE_SECONDS) * 1000);
+    idleTimer = setTimeout(
+      () => {
+        isResting = true;
+        contexts.forEach(context => context.suspend().catch(() => {}));
+      },
+      (seconds + IDLE_SECONDS) * 1000,
+    );
   }
 
   function silence(): void {
@@ -81,7 +89,8 @@ export function webAudioService(platform: WebAudio): Audio {
       const ownTurn = turn;
       const context = contexts.get(sound.sampleRate) ?? platform.createContext(sound.sampleRate);
       contexts.set(sound.sampleRate, context);
-      await context.resume();
+      if (isResting || context.state !== 'running') await context.resume();
+      isResting = false;
       if (turn !== ownTurn) return;
       fadeOut = startSound(context, sound, from, loop);
       if (!loop) restAfter(soundSeconds(sound));

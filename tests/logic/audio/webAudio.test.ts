@@ -5,10 +5,10 @@ import { webAudioService } from '../../../src/utils/audio/webAudio';
 function setUp() {
   const sounding = new Set();
   const context = {
-    isRunning: false,
+    state: 'suspended',
     currentTime: 0,
-    resume: async () => void (context.isRunning = true),
-    suspend: async () => void (context.isRunning = false),
+    resume: async () => void (context.state = 'running'),
+    suspend: async () => void (context.state = 'suspended'),
     createBuffer: (_channels, length) => ({ length, copyToChannel() {} }),
     createGain: () => ({ connect() {}, gain: { setTargetAtTime() {} } }),
     createBufferSource() {
@@ -43,7 +43,7 @@ test('a stop while the hardware wakes is not lost', async () => {
 
 test('the hardware rests after a sound, but never during a loop', async () => {
   const { audio, context } = setUp();
-  const isRunningLater = () => (vi.advanceTimersByTime(60_000), context.isRunning);
+  const isRunningLater = () => (vi.advanceTimersByTime(60_000), context.state === 'running');
   await audio.play(silentSound(1), { from: 0, loop: false });
   expect(isRunningLater()).toBe(false);
   audio.stop();
@@ -51,4 +51,14 @@ test('the hardware rests after a sound, but never during a loop', async () => {
   expect(isRunningLater()).toBe(true);
   audio.stop();
   expect(isRunningLater()).toBe(false);
+});
+
+test('a sound that starts while the hardware is going to rest wakes it again', async () => {
+  const { audio, context } = setUp();
+  await audio.play(silentSound(1), { from: 0, loop: false });
+  context.suspend = () => new Promise(() => {});
+  vi.advanceTimersByTime(60_000);
+  const resume = vi.spyOn(context, 'resume');
+  await audio.play(silentSound(1), { from: 0, loop: false });
+  expect(resume).toHaveBeenCalledOnce();
 });
