@@ -53,13 +53,20 @@ export function perform({ source, events, sound, next = [], ...span }: Performan
     };
     const isCurrent = (): boolean => getState().playback.current === playback;
     async function start(): Promise<void> {
+      const plan = playback.isFelt && planFor(events, span, engine.capabilities());
+      let haptics: Promise<void> | undefined;
+      const startHaptics = (): void => {
+        if (plan) haptics = engine.play(plan, span.loop);
+      };
       if (sound) {
         // Sound is the slower to start, so the haptics wait for it.
         engine.stop();
-        await audio.play(sound, span);
-        if (!isCurrent()) return;
-      } else audio.stop();
-      if (playback.isFelt) await engine.play(planFor(events, span, engine.capabilities()), span.loop);
+        await audio.play(sound, { ...span, onStart: startHaptics });
+      } else {
+        audio.stop();
+        startHaptics();
+      }
+      await haptics;
     }
 
     // Begun before the screen hears of it, or it would wait for a render.

@@ -84,7 +84,7 @@ export function webAudioService(platform: WebAudio): Audio {
   }
 
   return {
-    async play(sound, { from, loop }) {
+    async play(sound, { from, loop, onStart }) {
       silence();
       const ownTurn = turn;
       const context = contexts.get(sound.sampleRate) ?? platform.createContext(sound.sampleRate);
@@ -94,6 +94,7 @@ export function webAudioService(platform: WebAudio): Audio {
       if (turn !== ownTurn) return;
       fadeOut = startSound(context, sound, from, loop);
       if (!loop) restAfter(soundSeconds(sound));
+      onStart?.();
     },
     stop() {
       silence();

@@ -12,9 +12,10 @@ export interface DecodedSound {
 export interface Audio {
   /**
    * Replaces whatever is sounding, and mixes with other apps' music. Resolves once the sound has started,
-   * `from` seconds in. A loop then repeats the whole sound.
+   * `from` seconds in. A loop then repeats the whole sound. `onStart` is called in the same tick as the
+   * start, and not at all if the sound is stopped or replaced first.
    */
-  play(sound: Sound, options: { from: number; loop: boolean }): Promise<void>;
+  play(sound: Sound, options: { from: number; loop: boolean; onStart?(): void }): Promise<void>;
   stop(): void;
   /** Decodes a compressed sound file. Rejects if the platform cannot read it. */
   decode(bytes: Uint8Array, sampleRate: number): Promise<DecodedSound>;

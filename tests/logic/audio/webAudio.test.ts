@@ -35,10 +35,19 @@ test('only the latest sound plays', async () => {
 
 test('a stop while the hardware wakes is not lost', async () => {
   const { audio, sounding } = setUp();
-  const started = audio.play(silentSound(1), { from: 0, loop: true });
+  const onStart = vi.fn();
+  const started = audio.play(silentSound(1), { from: 0, loop: true, onStart });
   audio.stop();
   await started;
-  expect(sounding.size).toBe(0);
+  expect([sounding.size, onStart.mock.calls]).toEqual([0, []]);
+});
+
+test('on hardware that is awake, a sound and what goes with it start at once', async () => {
+  const { audio, sounding } = setUp();
+  await audio.play(silentSound(1), { from: 0, loop: true });
+  const onStart = vi.fn(() => [...sounding][0].from);
+  void audio.play(silentSound(1), { from: 0.5, loop: true, onStart });
+  expect(onStart).toHaveReturnedWith(0.5);
 });
 
 test('the hardware rests after a sound, but never during a loop', async () => {

@@ -31,6 +31,19 @@ export function manualClock(time = Date.UTC(2027, 0, 1)) {
   };
 }
 
+/** Takes a moment to start a sound, as hardware that has been resting does. */
+function slowAudio() {
+  let latest;
+  return {
+    async play(_sound, options) {
+      latest = options;
+      await null;
+      if (latest === options) options.onStart?.();
+    },
+    stop: () => void (latest = null),
+  };
+}
+
 export function testServices(overrides = {}) {
   const clock = overrides.clock ?? manualClock();
   const online = listeners();
@@ -45,7 +58,7 @@ export function testServices(overrides = {}) {
       onChange: () => () => {},
     },
     feedback: { give() {} },
-    audio: { async play() {}, stop() {} },
+    audio: slowAudio(),
     files: { onOpened: () => () => {} },
     network: {
       set: online.tell,
