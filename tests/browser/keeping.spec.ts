@@ -101,7 +101,7 @@ test('a backup of 2,000 patterns restores whole, with progress', async ({ app, p
   await expect(app.rows()).toHaveCount(1);
 });
 
-test('a pattern that another device deletes while it is open can be kept', async ({ app, page }) => {
+test('a pattern that another device deletes while it is open can be kept', async ({ app }) => {
   await app.edit([tap(0.1)]);
   await app.deleteElsewhere('Sample');
   await app.press('Keep', 'Back');

@@ -58,8 +58,13 @@ export function startKeepingSounds({
     },
   });
 
+  // An open pattern can still be kept, so its sound is left for the next launch to clear.
   records.onChange(({ summaries }, changed) => {
-    const deleted = summaries.filter(summary => summary.deletedAt && changed.has(summary.id));
+    const isLaunch = changed.size === 0;
+    const openId = getState().editor.pattern?.id;
+    const deleted = summaries.filter(
+      ({ id, deletedAt }) => deletedAt && id !== openId && (isLaunch || changed.has(id)),
+    );
     if (deleted.length > 0) soundStorage.removeMany(deleted.map(summary => summary.id)).catch(() => {});
   });
 }

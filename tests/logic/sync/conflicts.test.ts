@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { selectIsDeleted } from '../../../src/redux/editor/selectors';
 import { cloudPeer } from '../../../dev/cloudPeer';
 import { cloudServer } from '../../../dev/cloudServer';
+import { selectIsDeleted } from '../../../src/redux/editor/selectors';
 import { createFolder, deleteFolder, renameFolder } from '../../../src/redux/library/folders';
 import { deletePattern, movePattern, renamePattern } from '../../../src/redux/library/patterns';
 import { openPattern, saveNow } from '../../../src/redux/saving/thunks';
