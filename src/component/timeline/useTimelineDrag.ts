@@ -75,19 +75,19 @@ export function useTimelineDrag({
     } else preview(drag.ids, dragAdjustment(drag, offset(), grid));
   }
 
-  /** A finger that rests at an edge sends no events, so the scrolling is driven by frames. */
-  function scrollAtEdges(drag: Drag): void {
+  /** A finger that rests sends no events, so frames scroll at an edge, and redo a preview that the store undid. */
+  function followEachFrame(drag: Drag): void {
     'worklet';
     let before = Date.now();
+    let seen = stored.get();
     const step = (): void => {
       if (current.get() !== drag || touch.get().isPinch) return;
       const speed = edgeSpeed(finger.get().x, touch.get().x, frame.width);
       const seconds = (Date.now() - before) / 1000;
       before = Date.now();
-      if (speed !== 0) {
-        show(timeAt(speed * seconds, view()), 0, view().scale);
-        follow(drag);
-      }
+      if (speed !== 0) show(timeAt(speed * seconds, view()), 0, view().scale);
+      if (speed !== 0 || stored.get() !== seen) follow(drag);
+      seen = stored.get();
       requestAnimationFrame(step);
     };
     requestAnimationFrame(step);
@@ -101,14 +101,16 @@ export function useTimelineDrag({
       const drag = beginDrag(touch.get(), { ...stored.get(), view: view(), frame }, isSelecting);
       current.set(drag);
       finger.set({ x, y });
-      if (drag.kind !== 'scroll') scrollAtEdges(drag);
+      if (drag.kind !== 'scroll') followEachFrame(drag);
     },
     onUpdate: ({ x, y }) => {
       'worklet';
       const drag = current.get();
       finger.set({ x, y });
-      if (touch.get().isPinch) revert();
-      else if (drag) follow(drag);
+      if (touch.get().isPinch) {
+        corners.set(null);
+        revert();
+      } else if (drag) follow(drag);
     },
     onDeactivate: ({ canceled, velocityX }) => {
       'worklet';

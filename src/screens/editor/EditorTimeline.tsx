@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { Keyboard } from 'react-native';
+import { scheduleOnUI } from 'react-native-worklets';
 import type { Scratch } from '../../component/timeline/scratch';
 import { Timeline } from '../../component/timeline/Timeline';
 import type { Framing } from '../../component/timeline/useFraming';
@@ -43,6 +44,7 @@ function seek(time: number): AppThunk {
 /** Joins the timeline to the store. */
 export function EditorTimeline({ type, ...props }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const { revert } = props.scratch;
   const handlers = useMemo(() => {
     const act = (thunk: AppThunk<unknown>): void => {
       commitEntry();
@@ -51,11 +53,13 @@ export function EditorTimeline({ type, ...props }: Props): ReactNode {
     };
     return {
       onAdd: (time: number) => act(applyAndFeel(addEvent(type, time))),
-      onAdjust: (ids: string[], adjustment: Adjustment) => act(applyEdit(adjust(ids, adjustment))),
+      onAdjust: (ids: string[], adjustment: Adjustment) =>
+        // A refused edit changes nothing in the store, which would leave its preview showing.
+        act(() => dispatch(applyEdit(adjust(ids, adjustment))) || scheduleOnUI(revert)),
       onSelect: (ids: string[]) => act(select(ids)),
       onSeek: (time: number) => act(seek(time)),
     };
-  }, [dispatch, type]);
+  }, [dispatch, type, revert]);
 
   return (
     <Timeline
