@@ -40,6 +40,28 @@ test('a swipe offers the actions without opening the pattern', async ({ app }) =
   await expect.poll(app.rowNames).toEqual(['Knock copy', 'Knock']);
 });
 
+test('a row opens after a cancelled swipe, and after the list has reused it while slid aside', async ({
+  app,
+}) => {
+  await app.launch('?library=200');
+  const [right, left] = [
+    await app.within(app.rows().first(), 0.75),
+    await app.within(app.rows().first(), 0.1),
+  ];
+  await app.hand.down(right);
+  await app.hand.slide(right, left);
+  await expect(app.button('Duplicate')).toBeVisible();
+  await app.hand.cancel();
+  await expect(app.button('Duplicate')).toBeHidden();
+
+  await app.hand.drag(right, left);
+  await expect(app.button('Duplicate')).toBeVisible();
+  await app.press('Sort by name');
+  await expect(app.button('Duplicate')).toBeHidden();
+  await app.hand.tap(left);
+  await expect(app.timeline).toBeVisible();
+});
+
 test('Delete asks first, and a row plays without opening', async ({ app }) => {
   await withPatterns(app, 'Knock');
   await app.longPress(app.row('Knock'));

@@ -11,6 +11,8 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { choose, type MenuItem } from '../sheet/Menu';
 import { useSheets } from '../sheet/sheets';
 import { layout } from '../theme/layout';
@@ -30,36 +32,47 @@ function Slot({ name }: { name: 'face' | 'buttons' }): ReactNode {
   return useContext(Contents)[name];
 }
 
-interface ShellProps {
-  row: RefObject<SwipeableMethods | null>;
+interface DrawerProps {
   actionCount: number;
-  isOpen: boolean;
   onOpenChange(isOpen: boolean): void;
 }
 
-/** Half the cost of a row. Its contents come by context, so it stays as it is when a list reuses the row. */
-const Shell = memo(function Shell({ row, actionCount, isOpen, onOpenChange }: ShellProps): ReactNode {
-  function open(): void {
+/** It goes by the row's place, as the library tells of no closing after a cancelled swipe. */
+function Drawer({ slid, actionCount, onOpenChange }: DrawerProps & { slid: SharedValue<number> }): ReactNode {
+  useAnimatedReaction(
+    () => slid.get() < -1,
+    (isOpen, wasOpen) => {
+      if (isOpen !== (wasOpen ?? false)) scheduleOnRN(onOpenChange, isOpen);
+    },
+  );
+  return (
+    <View style={[styles.actions, { width: actionCount * ACTION_WIDTH }]}>
+      <Slot name="buttons" />
+    </View>
+  );
+}
+
+interface ShellProps extends DrawerProps {
+  row: RefObject<SwipeableMethods | null>;
+  isOpen: boolean;
+}
+
+/** The dear part of a row. Its contents come by context, so it stays as it is when a list reuses the row. */
+const Shell = memo(function Shell({ row, isOpen, ...drawer }: ShellProps): ReactNode {
+  function closeOther(): void {
     if (lastOpened !== row) lastOpened?.current?.close();
     lastOpened = row;
-    onOpenChange(true);
   }
 
   return (
     <Swipeable
       ref={row}
-      enabled={actionCount > 0}
+      enabled={drawer.actionCount > 0}
       overshootRight={false}
       rightThreshold={48}
       containerStyle={layout.banner}
-      renderRightActions={() => (
-        <View style={[styles.actions, { width: actionCount * ACTION_WIDTH }]}>
-          <Slot name="buttons" />
-        </View>
-      )}
-      onSwipeableOpenStartDrag={open}
-      onSwipeableWillOpen={open}
-      onSwipeableWillClose={() => onOpenChange(false)}
+      renderRightActions={(_progress, slid) => <Drawer {...drawer} slid={slid} />}
+      onSwipeableOpenStartDrag={closeOther}
     >
       {/* A browser would take letting go of a slid row for a click. */}
       <View style={Platform.OS === 'web' && isOpen && styles.untouchable}>
@@ -81,8 +94,10 @@ export function SwipeRow({
 
   useEffect(() => {
     if (lastOpened !== row) return;
+    lastOpened = undefined;
     row.current?.reset();
-    setIsOpen(false);
+    // Resetting leaves the row's tap gesture on, which on a phone would take every press.
+    row.current?.close();
   }, [id]);
 
   function act(action: MenuItem): void {
