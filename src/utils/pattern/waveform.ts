@@ -14,7 +14,7 @@ interface Peaks extends Samples {
 }
 
 /** Some events' share of a waveform, as uncapped sums, so that another share can be joined to it. */
-export interface WaveformPart {
+interface WaveformPart {
   grid: SampleGrid;
   bars: Samples;
   peaks: Peaks;
