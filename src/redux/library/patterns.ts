@@ -1,3 +1,5 @@
+import type { JobWatcher } from '../../utils/job';
+import { patternBatches, workThrough } from '../../utils/pacing';
 import { cleanName, withSuffix } from '../../utils/pattern/names';
 import type { Design, Pattern } from '../../utils/pattern/types';
 import { firstVersion } from '../../utils/sync/versions';
@@ -11,6 +13,25 @@ import type { AppThunk } from '../types';
 export function readPattern(id: string): AppThunk<Promise<Pattern>> {
   return (dispatch, _getState, { records }) =>
     records.withLibrary(library => dispatch(workingCopy(library, id)));
+}
+
+/** Like `readPattern` for many, in batches that let saves through between them. Null if cancelled. */
+export function readPatterns(
+  ids: readonly string[],
+  watcher: JobWatcher,
+): AppThunk<Promise<Pattern[] | null>> {
+  return async (dispatch, _getState, { records }) => {
+    const batches = await records.withLibrary(({ summaries }) =>
+      patternBatches(ids, id => summaries.get(id)?.eventCount ?? 0),
+    );
+    const patterns: Pattern[] = [];
+    const finished = await workThrough(batches, watcher, batch =>
+      records.withLibrary(async library => {
+        patterns.push(...(await Promise.all(batch.map(id => dispatch(workingCopy(library, id))))));
+      }),
+    );
+    return finished ? patterns : null;
+  };
 }
 
 /** Adds all the designs or none, and gives their ids. */

@@ -1,8 +1,12 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../component/theme/layout';
 import { EmptyState, Loading } from '../../component/ui/EmptyState';
 import { Header } from '../../component/ui/Header';
+import { Progress } from '../../component/ui/Progress';
 import { useAppDispatch } from '../../redux/hooks';
-import { readPattern } from '../../redux/library/patterns';
+import { readPatterns } from '../../redux/library/patterns';
+import type { JobWatcher } from '../../utils/job';
 import type { Pattern } from '../../utils/pattern/types';
 import { messageFor } from '../../utils/refusal';
 import { useAppNavigation } from '../routes';
@@ -28,8 +32,8 @@ export function WithPatterns({ title, ids, children }: Props): ReactNode {
     ];
     return () => stops.forEach(stop => stop());
   }, [navigation, ids]);
-  const { result, failure } = useTask(
-    useCallback(() => Promise.all(wanted.map(id => dispatch(readPattern(id)))), [dispatch, wanted]),
+  const { result, failure, progress } = useTask(
+    useCallback((watcher: JobWatcher) => dispatch(readPatterns(wanted, watcher)), [dispatch, wanted]),
   );
   if (result) return children(result);
   return (
@@ -40,6 +44,10 @@ export function WithPatterns({ title, ids, children }: Props): ReactNode {
           title="Couldn't read a pattern"
           text={messageFor(failure.error, 'Go back and try again.')}
         />
+      ) : progress > 0 && progress < 1 ? (
+        <View style={layout.footer}>
+          <Progress label="Reading your patterns" value={progress} />
+        </View>
       ) : (
         <Loading />
       )}

@@ -1,13 +1,11 @@
 import type { JobWatcher } from '../job';
+import { patternBatches, workThrough } from '../pacing';
 import type { Pattern } from '../pattern/types';
 import type { OutgoingFile } from '../services/files';
 import { folderRecord, type FolderRecord } from '../storage/folderRecord';
 import { encodePattern } from '../storage/patternRecord';
 import type { Summary } from '../storage/summary';
 import { backupWriter } from './file';
-import { batchesByWeight, workThrough } from './pacing';
-
-const BATCH_EVENTS = 256;
 
 interface BackupSource {
   name: string;
@@ -20,7 +18,7 @@ interface BackupSource {
 export async function makeBackup(source: BackupSource, watcher: JobWatcher): Promise<OutgoingFile | null> {
   const writer = backupWriter();
   for (const folder of source.folders) writer.add(folderRecord.encode(folder));
-  const batches = batchesByWeight(source.summaries, summary => summary.eventCount + 1, BATCH_EVENTS);
+  const batches = patternBatches(source.summaries, summary => summary.eventCount);
   const finished = await workThrough(batches, watcher, async batch => {
     for (const pattern of await source.read(batch.map(({ id }) => id))) writer.add(encodePattern(pattern));
   });

@@ -1,4 +1,5 @@
 import type { JobWatcher } from '../job';
+import { batchesByWeight, workThrough } from '../pacing';
 import type { Pattern } from '../pattern/types';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -11,7 +12,6 @@ import { onlyVisible } from '../sync/merge';
 import { firstVersion, newWriter, nextVersion } from '../sync/versions';
 import { countOf } from '../words';
 import type { BackupRecords } from './file';
-import { batchesByWeight, workThrough } from './pacing';
 
 const BATCH_CHARACTERS = 24_000;
 

@@ -9,6 +9,7 @@ import {
   duplicatePattern,
   movePattern,
   readPattern,
+  readPatterns,
   renamePattern,
 } from '../../../src/redux/library/patterns';
 import { anyEvents, anyTempo } from '../support/arbitraries';
@@ -146,4 +147,15 @@ test('among 2,000 patterns a launch reads a few keys, and a save only its own', 
   const again = await phone.relaunch();
   expect(again.rows()).toEqual(phone.rows());
   expect(reads.mock.calls.flat(2).length).toBeLessThan(15);
+});
+
+test('many patterns are read in the order asked for, and a cancelled read stops', async () => {
+  const phone = await launch();
+  const ids = (await phone.dispatch(addPatterns(sampleDesigns(200, 1), null))).reverse();
+  expect((await phone.dispatch(readPatterns(ids, {}))).map(pattern => pattern.id)).toEqual(ids);
+
+  const progress = [];
+  const watcher = { onProgress: part => progress.push(part), isCancelled: () => progress.length === 2 };
+  expect(await phone.dispatch(readPatterns(ids, watcher))).toBeNull();
+  expect(progress.at(-1)).toBeLessThan(0.5);
 });

@@ -1,4 +1,5 @@
-import type { JobWatcher } from '../job';
+import type { JobWatcher } from './job';
+import { MAX_EVENTS } from './pattern/limits';
 
 /** Works through batches that wait on storage, letting the screen draw between them. False if cancelled. */
 export async function workThrough<Batch>(
@@ -32,4 +33,9 @@ export function batchesByWeight<Item>(
     weight += weightOf(item);
   }
   return batches;
+}
+
+/** Patterns in batches that each take about as long to read as one full pattern. */
+export function patternBatches<Item>(items: readonly Item[], eventsIn: (item: Item) => number): Item[][] {
+  return batchesByWeight(items, item => eventsIn(item) + 1, MAX_EVENTS);
 }
