@@ -6,6 +6,7 @@ import { ENGINE_SCENARIOS, patternScenarios, type Scenario } from '../../dev/nat
 import { sampleEvents } from '../../dev/samplePatterns';
 import { identifier } from '../../src/utils/formats/codeText';
 import { kotlinFormat } from '../../src/utils/formats/kotlin';
+import { finishJob } from '../../src/utils/job';
 import { makeEvents } from '../../src/utils/pattern/repair';
 import type { Design, EventDraft } from '../../src/utils/pattern/types';
 import { isInstalled, outputFolder, textOf, type Outcome } from './check';
@@ -52,8 +53,8 @@ function exportedSources(designs: Design[]): (string | Uint8Array)[] {
   const singles = designs.map(({ name }) => `::play${identifier(name, 'pascal', 'kotlin')}`);
   return [
     ...designs.map(design => kotlinFormat.write(design)),
-    kotlinFormat.writeSet('All', designs),
-    kotlinFormat.writeSet(designs[designs.length - 1].name, []),
+    finishJob(kotlinFormat.writeSet('All', designs)),
+    finishJob(kotlinFormat.writeSet(designs[designs.length - 1].name, [])),
     `val exportedPatterns = listOf(${singles.join(', ')}) + AllHaptics.entries.map { it::play }`,
   ];
 }

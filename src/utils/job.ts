@@ -7,14 +7,20 @@ export interface JobWatcher {
 }
 
 const SLICE_MS = 10;
+/** Showing progress takes a render, which after every slice would cost as much as the work. */
+const REPORT_MS = 100;
 
 /** Runs a job in slices, so that the screen keeps drawing. Null if it was cancelled. */
 export async function runJob<Result>(job: Job<Result>, watcher: JobWatcher = {}): Promise<Result | null> {
   let sliceStart = Date.now();
+  let reportedAt = -Infinity;
   for (let step = job.next(); ; step = job.next()) {
     if (step.done) return step.value;
     if (Date.now() - sliceStart < SLICE_MS) continue;
-    watcher.onProgress?.(step.value);
+    if (Date.now() - reportedAt >= REPORT_MS) {
+      reportedAt = Date.now();
+      watcher.onProgress?.(step.value);
+    }
     await new Promise<void>(resolve => setTimeout(resolve, 0));
     if (watcher.isCancelled?.()) return null;
     sliceStart = Date.now();
@@ -34,4 +40,17 @@ export function* stage<Result>(job: Job<Result>, from: number, to: number): Job<
     if (step.done) return step.value;
     yield from + (to - from) * step.value;
   }
+}
+
+/** `items.map(work)` as a job, with a step for each item. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  work: (item: Item, index: number) => Result,
+): Job<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    yield results.length / items.length;
+    results.push(work(item, results.length));
+  }
+  return results;
 }

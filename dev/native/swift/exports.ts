@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { swiftFormat } from '../../../src/utils/formats/swift';
+import { finishJob } from '../../../src/utils/job';
 import { makeEvents } from '../../../src/utils/pattern/repair';
 import type { Design, EventDraft } from '../../../src/utils/pattern/types';
 import awkwardName from '../../../tests/fixtures/awkward/awkward-name.json';
@@ -28,7 +29,7 @@ const CLASHING =
 export function exportedProject(): { sources: string[]; plays: [call: string, design: Design][] } {
   assert(swiftFormat.writeSet);
   const singles = DESIGNS.map(design => String(swiftFormat.write(design)));
-  const set = swiftFormat.writeSet('All', SET);
+  const set = finishJob(swiftFormat.writeSet('All', SET));
   const cases = [...set.matchAll(/^ {4}case (.+)$/gm)].map(match => match[1]);
   const plays = [
     ...singles.map((source, i): [string, Design] => [`${source.match(/: try (.+)\(\)/)?.[1]}`, DESIGNS[i]]),
@@ -43,10 +44,12 @@ export function exportedProject(): { sources: string[]; plays: [call: string, de
     singles.slice(0, 2).join('\n'),
     ...singles.slice(2),
     set,
-    swiftFormat.writeSet('Nothing', []),
-    swiftFormat.writeSet(
-      awkwardName.name,
-      CLASHING.map(name => ({ name, events: sampleEvents(2, 1) })),
+    finishJob(swiftFormat.writeSet('Nothing', [])),
+    finishJob(
+      swiftFormat.writeSet(
+        awkwardName.name,
+        CLASHING.map(name => ({ name, events: sampleEvents(2, 1) })),
+      ),
     ),
     `@MainActor let exportedActions: [String: @MainActor () throws -> Void] = [${actions.join(', ')}]`,
   ];

@@ -52,7 +52,7 @@ export function exportFile(format: ExportFormat, design: Design): OutgoingFile {
 
 /** Several patterns as one source file where the format has such a thing, else as a zip. */
 export function* exportSet(format: ExportFormat, name: string, designs: Design[]): Job<OutgoingFile> {
-  if (format.writeSet) return outgoing(format, name, format.writeSet(name, designs));
+  if (format.writeSet) return outgoing(format, name, yield* format.writeSet(name, designs));
   return {
     name: fileName(name, 'zip'),
     mimeType: 'application/zip',

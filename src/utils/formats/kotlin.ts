@@ -1,3 +1,4 @@
+import { mapInSteps, type Job } from '../job';
 import type { Design } from '../pattern/types';
 import { planEnvelope } from '../playback/android/envelope';
 import { planStrikes } from '../playback/android/primitives';
@@ -74,7 +75,7 @@ ${kotlinPlayer(data, INDENT)}
 `;
 }
 
-function writeSet(name: string, designs: Design[]): string {
+function* writeSet(name: string, designs: Design[]): Job<string> {
   if (designs.length > MAX_SET) {
     throw new Refusal('One Kotlin file holds up to 2,000 patterns. Move some to another folder.');
   }
@@ -83,11 +84,14 @@ function writeSet(name: string, designs: Design[]): string {
     'constant',
     'kotlin',
   );
-  const data = designs.map(design => dataOf(design, INDENT + INDENT, 'override fun'));
-  const tiers = { envelope: data.some(one => one.envelope), primitives: data.some(one => one.primitives) };
-  const entries = designs.map(
-    (design, i) => `    /** ${titleText(design)}. */\n    ${cases[i]} {\n${data[i].code}\n    }`,
-  );
+  const entries = yield* mapInSteps(designs, (design, i): Data => {
+    const data = dataOf(design, INDENT + INDENT, 'override fun');
+    return { ...data, code: `    /** ${titleText(design)}. */\n    ${cases[i]} {\n${data.code}\n    }` };
+  });
+  const tiers = {
+    envelope: entries.some(one => one.envelope),
+    primitives: entries.some(one => one.primitives),
+  };
   const declarations = [
     tiers.envelope ? ['open fun envelope(): List<Triple<Float, Float, Long>> = emptyList()'] : [],
     tiers.primitives ? ['open fun taps(): List<Triple<Int, Float, Int>> = emptyList()'] : [],
@@ -99,7 +103,7 @@ function writeSet(name: string, designs: Design[]): string {
 
 ${SUPPRESS}
 enum class ${identifier(name, 'pascal', 'kotlin')}Haptics {
-${entries.join(',\n\n')};
+${entries.map(entry => entry.code).join(',\n\n')};
 
 ${declarations.map(line => `    protected ${line}`).join('\n')}
 

@@ -1,4 +1,5 @@
 import { chunks } from '../chunks';
+import { mapInSteps, type Job } from '../job';
 import { patternLength, playLength } from '../pattern/measure';
 import { round3 } from '../pattern/precision';
 import { orderEvents } from '../pattern/repair';
@@ -74,6 +75,8 @@ function summary({ name, events }: Design): string[] {
   return [`"${commentText(name)}": ${size}.`, ...losses(events)];
 }
 
+const member = (lines: string[]): string => indented(lines).join('\n');
+
 function sourceFile(about: string[], player: string, declaration: string, members: string[]): string {
   const header = [...about, `Made with Thrum. To play it: try ${player}.play()`];
   return `${header.map(line => `// ${line}`).join('\n')}
@@ -81,7 +84,7 @@ function sourceFile(about: string[], player: string, declaration: string, member
 import CoreHaptics
 
 enum ${declaration} {
-${indented(members).join('\n')}
+${members.join('\n')}
 
 ${SWIFT_PLAYER}
 }
@@ -94,10 +97,10 @@ const PLAY_COMMENT =
 function write(design: Design): string {
   const type = `${identifier(design.name, 'pascal', 'swift')}Haptic`;
   const play = block('@MainActor static func play() throws {', playLines(design.events), '}');
-  return sourceFile(summary(design), type, type, [PLAY_COMMENT, ...play]);
+  return sourceFile(summary(design), type, type, [member([PLAY_COMMENT, ...play])]);
 }
 
-function writeSet(name: string, designs: Design[]): string {
+function* writeSet(name: string, designs: Design[]): Job<string> {
   const type = `${identifier(name, 'pascal', 'swift')}Haptics`;
   const names = designs.map(design => design.name);
   const cases = uniqueIdentifiers(names, 'camel', 'swift', SWIFT_MEMBERS);
@@ -105,15 +108,21 @@ function writeSet(name: string, designs: Design[]): string {
   const functions = uniqueIdentifiers(verbs, 'camel', 'swift', [...SWIFT_MEMBERS, ...cases]);
   const branches = cases.map((id, i) => `case .${id}: try Self.${functions[i]}()`);
   const about = `"${commentText(name)}": ${countOf(designs.length, 'pattern')}.`;
-  return sourceFile([about], `${type}.${cases[0] ?? 'pattern'}`, `${type}: CaseIterable`, [
-    ...designs.flatMap((design, i) => [...summary(design).map(line => `/// ${line}`), `case ${cases[i]}`]),
-    '',
-    PLAY_COMMENT,
-    ...block('@MainActor func play() throws {', ['switch self {', ...branches, '}'], '}'),
-    ...designs.flatMap(({ events }, i) => [
+  const patterns = yield* mapInSteps(designs, (design, i) => ({
+    listed: member([...summary(design).map(line => `/// ${line}`), `case ${cases[i]}`]),
+    played: member([
       '',
-      ...block(`@MainActor private static func ${functions[i]}() throws {`, playLines(events), '}'),
+      ...block(`@MainActor private static func ${functions[i]}() throws {`, playLines(design.events), '}'),
     ]),
+  }));
+  return sourceFile([about], `${type}.${cases[0] ?? 'pattern'}`, `${type}: CaseIterable`, [
+    ...patterns.map(pattern => pattern.listed),
+    member([
+      '',
+      PLAY_COMMENT,
+      ...block('@MainActor func play() throws {', ['switch self {', ...branches, '}'], '}'),
+    ]),
+    ...patterns.map(pattern => pattern.played),
   ]);
 }
 

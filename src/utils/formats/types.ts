@@ -1,3 +1,4 @@
+import type { Job } from '../job';
 import type { Design, HapticEvent } from '../pattern/types';
 
 type FormatId =
@@ -21,7 +22,7 @@ export interface ExportFormat {
   usage: string;
   write(design: Design): string | Uint8Array;
   /** Several patterns as one source file. A format without it exports a set as a zip. */
-  writeSet?(name: string, designs: Design[]): string;
+  writeSet?(name: string, designs: Design[]): Job<string>;
   rendition(design: Design): Rendition;
 }
 

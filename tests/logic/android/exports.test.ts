@@ -8,6 +8,7 @@ import { kotlinFormat } from '../../../src/utils/formats/kotlin';
 import { reactNativeFormat } from '../../../src/utils/formats/reactNative';
 import { waveformFormat } from '../../../src/utils/formats/waveform';
 import { webFormat } from '../../../src/utils/formats/web';
+import { finishJob } from '../../../src/utils/job';
 import { toMs } from '../../../src/utils/pattern/precision';
 import { makeEvents } from '../../../src/utils/pattern/repair';
 import { sampleContinuous } from '../../../src/utils/pattern/sampling';
@@ -137,14 +138,14 @@ describe('React Native', () => {
 // `npm run check:native` compiles and runs the Kotlin.
 describe('Kotlin', () => {
   test('a set has a case for each pattern, and one player', () => {
-    const code = kotlinFormat.writeSet('Check out', [awkward('roll'), awkward('roll'), designOf([])]);
+    const code = finishJob(kotlinFormat.writeSet('Check out', [awkward('roll'), awkward('roll'), designOf([])]));
     expect(code).toContain('enum class CheckOutHaptics {');
     expect(code.match(/^ {4}[A-Z_\d]+(?= \{)/gm).map(line => line.trim())).toEqual(['ROLL', 'ROLL_2', 'TEST']);
     expect(code.match(/getSystemService/g)).toHaveLength(1);
   });
 
   test('a set too large to compile is refused', () => {
-    expect(() => kotlinFormat.writeSet('All', Array(2001).fill(designOf([])))).toThrow(Refusal);
+    expect(() => finishJob(kotlinFormat.writeSet('All', Array(2001).fill(designOf([]))))).toThrow(Refusal);
   });
 });
 

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fullOfPoints, piledEnvelopes } from '../../../dev/heavyPatterns';
 import { swiftFormat } from '../../../src/utils/formats/swift';
+import { finishJob } from '../../../src/utils/job';
 import { makeEvents } from '../../../src/utils/pattern/repair';
 import awkwardName from '../../fixtures/awkward/awkward-name.json';
 import tapsAndFade from '../../fixtures/awkward/taps-in-and-after-fade.json';
@@ -62,7 +63,7 @@ test('an awkward name stays in its comment', () => {
 
 test('a set has a case for each pattern and one player', () => {
   const designs = ['Tap', 'Tap', 'Stop', 'default'].map(name => ({ ...fade, name }));
-  const source = swiftFormat.writeSet('Check out', designs);
+  const source = finishJob(swiftFormat.writeSet('Check out', designs));
   expect(source).toContain('enum CheckOutHaptics: CaseIterable {');
   expect(source.match(/(?<=^ {4}case )\w+/gm)).toEqual(['tap', 'tap2', 'stop2', 'defaultPattern']);
   expect(source.match(/CHHapticEngine\(\)/g)).toHaveLength(1);
