@@ -94,7 +94,15 @@ test('a long list comes back where it was', async ({ app, page }) => {
   await app.rows().first().hover();
   await page.mouse.wheel(0, 3000);
   const row = app.rows().filter({ hasText: /^\D+ 33\d+ \D/ });
-  await row.tap();
+  // Opened in the middle of a scroll, whose end is reported 100 ms later, when the list has gone.
+  await row.evaluate(async button => {
+    const scrolled = new Promise(resolve => addEventListener('scroll', resolve, true));
+    button.scrollIntoView();
+    await scrolled;
+    await new Promise(requestAnimationFrame);
+    button.click();
+    await new Promise(resolve => setTimeout(resolve, 100));
+  });
   await app.press('Back');
   await expect(row).toBeInViewport();
   expect(await app.rows().count()).toBeLessThan(30);

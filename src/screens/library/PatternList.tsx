@@ -60,7 +60,10 @@ export function PatternList({ query, folder, picked, scrollOffset, onPress }: Pr
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onLoad={() => list.current?.scrollToOffset({ offset: scrollOffset.current, animated: false })}
-      onScroll={event => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
+      onScroll={event => {
+        // A browser reports the end of a scroll late, and as 0 if the list has gone by then.
+        if (list.current) scrollOffset.current = event.nativeEvent.contentOffset.y;
+      }}
     />
   );
 }
