@@ -75,7 +75,7 @@ export function useTimelineDrag({
     } else preview(drag.ids, dragAdjustment(drag, offset(), grid));
   }
 
-  /** A finger that rests sends no events, so frames scroll at an edge, and redo a preview that the store undid. */
+  /** A resting finger sends no events, yet must scroll at an edge, and keep its preview as the store changes. */
   function followEachFrame(drag: Drag): void {
     'worklet';
     let before = Date.now();

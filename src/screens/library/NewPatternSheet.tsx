@@ -61,13 +61,7 @@ export function NewPatternSheet({ initialFolderId }: { initialFolderId: string |
     { value: NEW_FOLDER, label: 'New folder' },
   ];
   return (
-    <NameSheet
-      title="New pattern"
-      action="Create"
-
-      placeholder="Payment success"
-      onSubmit={create}
-    >
+    <NameSheet title="New pattern" action="Create" placeholder="Payment success" onSubmit={create}>
       {name => (
         <>
           <View>

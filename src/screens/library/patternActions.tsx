@@ -19,7 +19,6 @@ export function patternActions({ id, name, folderId }: Summary, dispatch: AppDis
         <NameSheet
           title="Rename pattern"
           action="Rename"
-
           initial={name}
           onSubmit={next => run('rename', renamePattern(id, next))}
         />

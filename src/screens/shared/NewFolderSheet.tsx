@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { NameSheet } from '../../component/sheet/NameSheet';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { createFolder } from '../../redux/library/folders';
@@ -7,7 +7,8 @@ import { folderNameProblem } from '../../utils/pattern/names';
 
 export function NewFolderSheet({ onCreated }: { onCreated?(id: string): void }): ReactNode {
   const dispatch = useAppDispatch();
-  const folders = useAppSelector(state => state.library.folders);
+  // As they were when the sheet opened, or the new folder would clash with itself while the sheet closes.
+  const [folders] = useState(useAppSelector(state => state.library.folders));
   async function create(name: string): Promise<string | null> {
     const id = await dispatch(attempt(createFolder(name), "Couldn't create the folder. Try again."));
     if (id) onCreated?.(id);

@@ -20,7 +20,6 @@ export function RenameOpenPattern(): ReactNode {
     <NameSheet
       title="Rename pattern"
       action="Rename"
-
       initial={name}
       onSubmit={async next => dispatch(renamed(next))}
     />
