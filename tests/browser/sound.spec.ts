@@ -66,6 +66,8 @@ test('a sound becomes taps, then shows behind the timeline and plays with it', a
   await page.reload();
   await app.row('Drums').tap();
   await expect(page.getByTestId('sound-outline')).toBeVisible();
+  const { x, width } = await page.getByTestId('sound-outline').boundingBox();
+  expect(x + width).toBeGreaterThanOrEqual(page.viewportSize().width);
   await app.press('Play');
   await expect.poll(() => sounds(page)).toMatchObject([{ seconds: 1.5, isAudible: true }]);
   expect((await app.exported()).events.map(event => event.time)).toEqual(

@@ -41,7 +41,7 @@ export function Grid({
     return {
       minor: gridPath(minor, view, width, frame.rulerBottom + 6, frame.floor),
       major: gridPath(major, view, width, frame.rulerTop + 8, frame.floor),
-      sound: backdrop ? backdropPath(backdrop, view, frame) : '',
+      sound: backdrop ? backdropPath(backdrop, view, { ...frame, width }) : '',
       beyond:
         endX < width
           ? `M${units(endX)} ${units(frame.rulerTop)}H${units(width)}V${units(frame.height)}H${units(endX)}z`
