@@ -101,8 +101,11 @@ test('a backup of 2,000 patterns restores whole, with progress', async ({ app, p
   await expect(app.rows()).toHaveCount(1);
 });
 
-test('a pattern that another device deletes while it is open can be kept', async ({ app }) => {
+test('a pattern that another device deletes while it is open can be kept', async ({ app, page }) => {
   await app.edit([tap(0.1)]);
+  await expect
+    .poll(() => page.evaluate(() => thrum.secondDevice.sync().then(thrum.secondDevice.rows)))
+    .toHaveLength(1);
   await app.deleteElsewhere('Sample');
   await app.press('Keep', 'Back');
   await expect(app.row('Sample')).toBeVisible();
