@@ -42,15 +42,26 @@ export function* stage<Result>(job: Job<Result>, from: number, to: number): Job<
   }
 }
 
-/** `items.map(work)` as a job, with a step for each item. */
-export function* mapInSteps<Item, Result>(
+/** Runs a job for each item, as one job. */
+export function* mapJob<Item, Result>(
+  items: readonly Item[],
+  jobFor: (item: Item, index: number) => Job<Result>,
+): Job<Result[]> {
+  const results: Result[] = [];
+  for (let i = 0; i < items.length; i++) {
+    yield i / items.length;
+    results.push(yield* stage(jobFor(items[i], i), i / items.length, (i + 1) / items.length));
+  }
+  return results;
+}
+
+/** Like `mapJob`, where an item's work is a single step. */
+export function mapInSteps<Item, Result>(
   items: readonly Item[],
   work: (item: Item, index: number) => Result,
 ): Job<Result[]> {
-  const results: Result[] = [];
-  for (const item of items) {
-    yield results.length / items.length;
-    results.push(work(item, results.length));
-  }
-  return results;
+  return mapJob(items, function* (item, index) {
+    yield 0;
+    return work(item, index);
+  });
 }

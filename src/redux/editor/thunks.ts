@@ -53,7 +53,7 @@ export function changeTempo(change: Partial<Tempo> | null, keepsBeats: boolean =
       ...stretch(factor, 0)({ events, selection: events.map(event => event.id) }),
       selection,
     });
-    dispatch(applyEdit(factor === 1 ? same => same : retime, { tempo }));
+    dispatch(applyEdit(retime, { tempo }));
   };
 }
 

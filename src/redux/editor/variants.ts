@@ -1,10 +1,9 @@
 import { nextVariantName } from '../../utils/pattern/variants';
-import { addPatterns } from '../library/patterns';
+import { addCopy } from '../library/patterns';
 import { selectVisibleSummaries } from '../library/selectors';
 import { noticeShown } from '../messages/slice';
 import { stopPlayback } from '../playback/thunks';
 import { openPattern, saveNow } from '../saving/thunks';
-import { copySound } from '../sound/keeping';
 import type { AppThunk } from '../types';
 import { selectEvents, selectSelectedEvents } from './selectors';
 import { selected } from './slice';
@@ -23,8 +22,7 @@ export function openNewVariant(): AppThunk<Promise<void>> {
 
     dispatch(stopPlayback());
     await dispatch(saveNow());
-    const [id] = await dispatch(addPatterns([{ ...pattern, name }], pattern.folderId));
-    await dispatch(copySound(pattern.id, id));
+    const id = await dispatch(addCopy(pattern, name));
     await dispatch(openPattern(id));
     dispatch(selected(places.map(place => selectEvents(getState())[place].id)));
     dispatch(noticeShown(`Now editing “${name}”`));

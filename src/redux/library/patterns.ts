@@ -48,14 +48,20 @@ export function addPatterns(
   };
 }
 
+/** Adds a copy in the same folder, with the same sound, and gives its id. */
+export function addCopy(pattern: Pattern, name: string): AppThunk<Promise<string>> {
+  return async dispatch => {
+    const [id] = await dispatch(addPatterns([{ ...pattern, name }], pattern.folderId));
+    await dispatch(copySound(pattern.id, id));
+    return id;
+  };
+}
+
 /** Gives the id of the copy. */
 export function duplicatePattern(id: string): AppThunk<Promise<string>> {
   return async dispatch => {
     const pattern = await dispatch(readPattern(id));
-    const copy = { ...pattern, name: withSuffix(pattern.name, ' copy') };
-    const [copyId] = await dispatch(addPatterns([copy], pattern.folderId));
-    await dispatch(copySound(id, copyId));
-    return copyId;
+    return dispatch(addCopy(pattern, withSuffix(pattern.name, ' copy')));
   };
 }
 

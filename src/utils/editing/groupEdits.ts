@@ -79,6 +79,7 @@ export function repeat(times: number, period: number): Edit {
 
 /** Stretches away from `origin`, which is the selection's own start unless it is given. */
 export function stretch(factor: number, origin?: number): Edit {
+  if (factor === 1) return before => before;
   return withGroup((_group, span) =>
     changeSelected(({ envelope, intensityCurve, sharpnessCurve, ...event }) => ({
       ...event,

@@ -1,10 +1,9 @@
-import { stage, type Job } from '../../job';
+import { mapJob, stage, type Job } from '../../job';
 import { MIN_DURATION } from '../../pattern/limits';
 import { eventEnd } from '../../pattern/measure';
 import { round3 } from '../../pattern/precision';
 import { Refusal } from '../../refusal';
 import { readEach } from '../reading/fields';
-import { mapJob } from '../reading/mapJob';
 import { refuseIfTooManyEvents, splitIntoParts, type FileEvent } from '../reading/parts';
 import { refuseIfTooDense } from '../reading/pointBudget';
 import { Report } from '../reading/report';

@@ -1,9 +1,8 @@
-import { stage, type Job } from '../../job';
+import { mapJob, stage, type Job } from '../../job';
 import { toMs } from '../../pattern/precision';
 import type { CurvePoint } from '../../pattern/types';
 import { inTimeOrder } from '../shapes/curves';
 import { readEach } from '../reading/fields';
-import { mapJob } from '../reading/mapJob';
 import type { Report } from '../reading/report';
 import { makeControl, type Control, type Move } from './control';
 import { curveSchema, dynamicParameterSchema, pointSchema } from './schema';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { stage, type Job } from '../../job';
+import { mapJob, stage, type Job } from '../../job';
 import { envelopeFits } from '../../pattern/envelope';
 import { MAX_ENVELOPE_STAGE, MAX_EVENTS, MAX_SECONDS, MIN_DURATION } from '../../pattern/limits';
 import { cleanName } from '../../pattern/names';
@@ -18,7 +18,6 @@ import {
   readEach,
   refuseNewerVersion,
 } from '../reading/fields';
-import { mapJob } from '../reading/mapJob';
 import { fitPointBudget } from '../reading/pointBudget';
 import { Report } from '../reading/report';
 import type { Imported } from '../types';

@@ -1,4 +1,4 @@
-import type { Job } from '../../job';
+import { mapJob, type Job } from '../../job';
 import { DEFAULT_ENVELOPE } from '../../pattern/envelope';
 import { MAX_EVENTS, MAX_FOLDER_NAME, MAX_SECONDS, MIN_DURATION } from '../../pattern/limits';
 import { eventEnd, patternLength } from '../../pattern/measure';
@@ -11,7 +11,6 @@ import type { Design, HapticEvent, Tempo } from '../../pattern/types';
 import { Refusal } from '../../refusal';
 import { inTimeOrder } from '../shapes/curves';
 import type { Imported } from '../types';
-import { mapJob } from './mapJob';
 import { fitPointBudget } from './pointBudget';
 import { Report } from './report';
 
